@@ -1,0 +1,36 @@
+import {TZDate} from '@date-fns/tz';
+
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+/** Returns `instant` plus `durationMs` as a UTC ISO string. */
+export function addDuration(instant: Date | string, durationMs: number): string {
+  return new Date(new Date(instant).getTime() + durationMs).toISOString();
+}
+
+/** Returns the calendar date (YYYY-MM-DD) of `instant` in `timeZone`. */
+export function getLocalDate(instant: Date | string, timeZone: string): string {
+  return new TZDate(new Date(instant), timeZone).toISOString().slice(0, 10);
+}
+
+export function addCalendarDays(date: string, dayCount: number): string {
+  return addDuration(`${date}T00:00:00Z`, dayCount * DAY_MS).slice(0, 10);
+}
+
+/** Returns the first instant of `date` (YYYY-MM-DD) in `timeZone` as a UTC ISO string. */
+export function getStartOfDate(date: string, timeZone: string): string {
+  const day = new Date(`${date}T00:00:00Z`);
+  const start = new TZDate(day.getUTCFullYear(), day.getUTCMonth(), day.getUTCDate(), timeZone);
+  return new Date(start.getTime()).toISOString();
+}
+
+export function isTimeZone(timeZone: string): boolean {
+  try {
+    new Intl.DateTimeFormat('en', {timeZone});
+    return true;
+  } catch {
+    return false;
+  }
+}
