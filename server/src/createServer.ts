@@ -1,0 +1,49 @@
+import compress from '@fastify/compress';
+import multipart from '@fastify/multipart';
+import Fastify from 'fastify';
+import {
+  serializerCompiler,
+  validatorCompiler,
+  type ZodTypeProvider,
+} from 'fastify-type-provider-zod';
+import {registerApiKeyRoutes} from './apiKeys/routes';
+import {registerAccessControl} from './auth/accessControl';
+import {registerAuthRoutes} from './auth/routes';
+import type {Server, ServerDependencies} from './dependencies';
+import {registerErrorHandlers} from './http/errors';
+import {registerHealthRoute} from './http/health';
+import {createLoggerOptions} from './http/logging';
+import {registerOpenApi} from './http/openApi';
+import {registerOfficerRoutes} from './officers/routes';
+import {registerChangeSocket} from './reference/changeSocket';
+import {registerReferenceRoutes} from './reference/routes';
+import {registerSettingsRoutes} from './settings/routes';
+import {registerShiftRoutes} from './shifts/routes';
+import {registerTicketRoutes} from './tickets/routes';
+
+export async function createServer(dependencies: ServerDependencies): Promise<Server> {
+  const server = Fastify({
+    logger: createLoggerOptions(dependencies.logStream),
+    trustProxy: dependencies.config.TRUST_PROXY,
+  }).withTypeProvider<ZodTypeProvider>();
+
+  server.setValidatorCompiler(validatorCompiler);
+  server.setSerializerCompiler(serializerCompiler);
+  registerErrorHandlers(server);
+  await server.register(compress, {encodings: ['gzip'], globalDecompression: false});
+  await server.register(multipart);
+  // The API description is public, so it is registered before access control.
+  await registerOpenApi(server, dependencies);
+  registerAccessControl(server, dependencies);
+
+  registerApiKeyRoutes(server, dependencies);
+  registerAuthRoutes(server, dependencies);
+  registerChangeSocket(server, dependencies);
+  registerHealthRoute(server, dependencies);
+  registerOfficerRoutes(server, dependencies);
+  registerReferenceRoutes(server, dependencies);
+  registerSettingsRoutes(server, dependencies);
+  registerShiftRoutes(server, dependencies);
+  registerTicketRoutes(server, dependencies);
+  return server;
+}

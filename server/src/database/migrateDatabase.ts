@@ -1,0 +1,34 @@
+import {Migrator, sql, type Migration} from 'kysely';
+import {ACCOUNTS_SQL} from './migrations/001_accounts';
+import {REFERENCE_SQL} from './migrations/002_reference';
+import {TICKETS_SQL} from './migrations/003_tickets';
+import {SESSIONS_SQL} from './migrations/004_sessions';
+import {ENTRY_SQL} from './migrations/005_entry';
+import {PATROL_SQL} from './migrations/006_patrol';
+import type {Database} from './schema';
+
+function createMigration(statements: string): Migration {
+  return {
+    async up(database) {
+      await sql.raw(statements).execute(database);
+    },
+  };
+}
+
+/** A released migration never changes; add a new one. */
+const MIGRATIONS: Record<string, Migration> = {
+  '001_accounts': createMigration(ACCOUNTS_SQL),
+  '002_reference': createMigration(REFERENCE_SQL),
+  '003_tickets': createMigration(TICKETS_SQL),
+  '004_sessions': createMigration(SESSIONS_SQL),
+  '005_entry': createMigration(ENTRY_SQL),
+  '006_patrol': createMigration(PATROL_SQL),
+};
+
+export async function migrateDatabase(database: Database): Promise<void> {
+  const migrator = new Migrator({db: database, provider: {getMigrations: async () => MIGRATIONS}});
+  const {error} = await migrator.migrateToLatest();
+  if (error) {
+    throw error;
+  }
+}
