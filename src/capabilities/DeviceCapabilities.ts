@@ -1,0 +1,46 @@
+import type {ComponentType} from 'react';
+import type {TextInputProps} from 'react-native';
+import type {Clock} from './Clock';
+import type {HttpTransport, NetworkMonitor} from './Network';
+import type {Permissions} from './Permissions';
+import type {SqlExecutor} from './SqlExecutor';
+
+export interface Keychain {
+  getToken(): Promise<string | null>;
+  setToken(token: string): Promise<void>;
+  deleteToken(): Promise<void>;
+}
+
+export type HapticPattern = 'selection' | 'success' | 'warning' | 'error';
+
+export interface Haptics {
+  triggerHaptic(pattern: HapticPattern): void;
+}
+
+export interface DatePicker {
+  /** Dates are YYYY-MM-DD. Resolves to null when the user cancels. */
+  pickDate(initialDate: string): Promise<string | null>;
+  /** Times are HH:mm. Resolves to null when the user cancels. */
+  pickTime(initialTime: string): Promise<string | null>;
+}
+
+export interface DeviceInfo {
+  model: string;
+  /** ISO 639 code of the system language. */
+  languageCode: string;
+}
+
+/** Everything that the app needs from the phone. */
+export interface DeviceCapabilities {
+  clock: Clock;
+  datePicker: DatePicker;
+  deviceInfo: DeviceInfo;
+  haptics: Haptics;
+  http: HttpTransport;
+  keychain: Keychain;
+  network: NetworkMonitor;
+  permissions: Permissions;
+  /** A text input that keeps its bottom sheet above the keyboard. */
+  SheetTextInput: ComponentType<TextInputProps>;
+  sql: SqlExecutor;
+}

@@ -1,0 +1,18 @@
+import type {Kysely} from 'kysely';
+import type {AppStateTable} from './appState';
+import type {LocalTicketTable} from './localTickets';
+import type {OutboxTable} from './outbox';
+import type {PlateCheckTable} from './plateChecks';
+import type {ReferenceTables} from './referenceTables';
+import type {ShiftTable} from './shifts';
+
+export interface Tables extends ReferenceTables {
+  appState: AppStateTable;
+  localTickets: LocalTicketTable;
+  outbox: OutboxTable;
+  plateChecks: PlateCheckTable;
+  shifts: ShiftTable;
+}
+
+/** The database or an open transaction. Inside a transaction, using the database would deadlock. */
+export type Database = Kysely<Tables>;

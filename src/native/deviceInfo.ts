@@ -1,0 +1,10 @@
+import {getBrand, getModel} from 'react-native-device-info';
+import {getLocales} from 'react-native-localize';
+import type {DeviceInfo} from '../capabilities/DeviceCapabilities';
+
+export function getDeviceInfo(): DeviceInfo {
+  return {
+    model: `${getBrand()} ${getModel()}`,
+    languageCode: getLocales()[0]?.languageCode ?? 'en',
+  };
+}

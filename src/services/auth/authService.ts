@@ -1,0 +1,57 @@
+import {
+  signInResultSchema,
+  type DeviceRegistration,
+  type SignInResult,
+} from '@curbmark/domain/auth';
+import {defineStoredValue} from '../../database/appState';
+import type {CoreServices} from '../CoreServices';
+import {generateId} from '../generateId';
+
+const storedInstallationId = defineStoredValue<string | null>('installationId', null);
+
+export interface AuthService {
+  requestCode(email: string): Promise<void>;
+  signInWithCode(email: string, code: string): Promise<void>;
+  signOut(): Promise<void>;
+  getDeviceRegistration(): Promise<DeviceRegistration>;
+  /** Prepares the device for `result.officer`, then makes the session current. */
+  completeSignIn(result: SignInResult): Promise<void>;
+}
+
+export function createAuthService(core: CoreServices): AuthService {
+  const {api, capabilities, database, referenceService, sessionStore, shiftStore} = core;
+
+  async function getDeviceRegistration(): Promise<DeviceRegistration> {
+    const installationId = await database.transaction().execute(async transaction => {
+      const id = (await storedInstallationId.readValue(transaction)) ?? generateId();
+      await storedInstallationId.writeValue(transaction, id);
+      return id;
+    });
+    return {installationId, model: capabilities.deviceInfo.model, hasBuiltInPrinter: false};
+  }
+
+  async function completeSignIn(result: SignInResult): Promise<void> {
+    await referenceService.setRole(result.officer.role);
+    await shiftStore.loadShift(result.officer.id);
+    await sessionStore.saveSession(result);
+  }
+
+  return {
+    getDeviceRegistration,
+    completeSignIn,
+    async requestCode(email) {
+      await api.post('/auth/code/request', {email});
+    },
+    async signInWithCode(email, code) {
+      const device = await getDeviceRegistration();
+      const {data} = await api.post('/auth/code/verify', {email, code, device});
+      await completeSignIn(signInResultSchema.parse(data));
+    },
+    async signOut() {
+      const headers = {Authorization: `Bearer ${sessionStore.getToken()}`};
+      await sessionStore.clearSession();
+      // Sign-out works offline. The token is then gone from the phone and expires on the server.
+      await api.post('/auth/sign-out', {}, {headers}).catch(() => {});
+    },
+  };
+}

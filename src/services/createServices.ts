@@ -1,0 +1,74 @@
+import {createApiClient} from '../api/apiClient';
+import type {DeviceCapabilities} from '../capabilities/DeviceCapabilities';
+import {openDatabase} from '../database/openDatabase';
+import {createAuthService, type AuthService} from './auth/authService';
+import {loadSessionStore} from './auth/sessionStore';
+import {createEmitter, createObservable} from './observableValue';
+import {createPlateCheckService, type PlateCheckService} from './plateCheck/plateCheckService';
+import {loadPreferenceService, type PreferenceService} from './preferences/preferenceService';
+import {loadReferenceService, type ReferenceService} from './reference/referenceService';
+import type {ServiceContext} from './ServiceContext';
+import {createShiftService, type ShiftService} from './shifts/shiftService';
+import {loadShiftStore, type ShiftStore} from './shifts/shiftStore';
+import {loadServerClock} from './sync/serverClock';
+import {createSyncService, type SyncService} from './sync/syncService';
+import {createTicketService, type TicketService} from './tickets/ticketService';
+
+export interface Services extends ServiceContext {
+  authService: AuthService;
+  plateCheckService: PlateCheckService;
+  preferenceService: PreferenceService;
+  referenceService: ReferenceService;
+  shiftService: ShiftService;
+  shiftStore: ShiftStore;
+  syncService: SyncService;
+  ticketService: TicketService;
+  /** Stops timers, sockets and listeners. */
+  stopServices(): void;
+}
+
+/** Opens the database, restores the session and the shift, and starts background sync. */
+export async function createServices(capabilities: DeviceCapabilities): Promise<Services> {
+  const database = await openDatabase(capabilities.sql);
+  const clock = await loadServerClock(database, capabilities.clock);
+  const sessionStore = await loadSessionStore(database, capabilities.keychain, clock);
+  const networkType = createObservable(await capabilities.network.getNetworkType());
+  const removeNetworkListener = capabilities.network.addListener(networkType.setValue);
+  const api = createApiClient(capabilities.http, {
+    getToken: sessionStore.getToken,
+    onUnauthorized: sessionStore.clearSession,
+  });
+  const context: ServiceContext = {
+    api,
+    capabilities,
+    changes: createEmitter(),
+    clock,
+    database,
+    networkType,
+    sessionStore,
+  };
+
+  const preferenceService = await loadPreferenceService(context);
+  const shiftStore = await loadShiftStore(context);
+  const referenceService = await loadReferenceService({...context, shiftStore});
+  const syncService = createSyncService({...context, referenceService, shiftStore});
+  const core = {...context, preferenceService, referenceService, shiftStore, syncService};
+
+  const authService = createAuthService(core);
+  const plateCheckService = createPlateCheckService(core);
+  const shiftService = createShiftService(core);
+  const ticketService = createTicketService(core);
+
+  syncService.startSync();
+  return {
+    ...core,
+    authService,
+    plateCheckService,
+    shiftService,
+    ticketService,
+    stopServices() {
+      removeNetworkListener();
+      syncService.stopSync();
+    },
+  };
+}

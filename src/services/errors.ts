@@ -1,0 +1,25 @@
+import {ApiError} from '../api/apiClient';
+import {StorageError} from '../database/dialect';
+
+/** A rule refused an operation. `code` is a key under `errors` in the translations. */
+export class ServiceError extends Error {
+  readonly code: string;
+
+  constructor(code: string, message: string) {
+    super(message);
+    this.code = code;
+  }
+}
+
+/** The serializable form of an error. */
+export interface Failure {
+  code: string;
+  message: string;
+}
+
+export function convertToFailure(error: unknown): Failure {
+  if (error instanceof ApiError || error instanceof StorageError || error instanceof ServiceError) {
+    return {code: error.code, message: error.message};
+  }
+  return {code: 'unexpected', message: String(error)};
+}
