@@ -27,8 +27,9 @@ export const voidSchema = z.object({reason: createRequiredTextSchema(500)});
 /** `id` makes a repeated request harmless. */
 export const voidRequestSchema = voidSchema.extend({id: idSchema.optional()});
 
-/** The fields that an officer enters. */
-export const ticketFormSchema = vehicleSchema.extend({
+/** The fields that an officer enters, and the evidence that the app attaches. */
+export const ticketDraftSchema = vehicleSchema.extend({
+  id: idSchema,
   violationCodeId: idSchema,
   locationText: createRequiredTextSchema(200),
   make: makeOptional(createTextSchema(50)),
@@ -41,13 +42,6 @@ export const ticketFormSchema = vehicleSchema.extend({
   plateType: makeOptional(createTextSchema(50)),
   spaceNumber: makeOptional(createTextSchema(50)),
   photoIds: z.array(idSchema).max(MAX_TICKET_PHOTOS).default([]),
-});
-export type TicketForm = z.infer<typeof ticketFormSchema>;
-export type TicketFormInput = z.input<typeof ticketFormSchema>;
-
-/** The form plus the evidence that the app attaches. */
-export const ticketDraftSchema = ticketFormSchema.extend({
-  id: idSchema,
   ...coordinateFields,
   chalkMarkId: makeOptional(idSchema),
   chalkEvidence: makeOptional(chalkEvidenceSchema),

@@ -1,5 +1,6 @@
 import type {ComponentType} from 'react';
 import type {TextInputProps} from 'react-native';
+import type {Metrics} from 'react-native-safe-area-context';
 import type {Clock} from './Clock';
 import type {HttpTransport, NetworkMonitor} from './Network';
 import type {Permissions} from './Permissions';
@@ -28,6 +29,8 @@ export interface DeviceInfo {
   model: string;
   /** ISO 639 code of the system language. */
   languageCode: string;
+  /** The window and its safe-area insets at launch. */
+  windowMetrics: Metrics | null;
 }
 
 /** Everything that the app needs from the phone. */

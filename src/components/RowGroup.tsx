@@ -1,0 +1,40 @@
+import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {SIZES} from '../theme/sizes';
+import {AppText} from './AppText';
+import {Card} from './Card';
+import {Row} from './Row';
+
+interface Props {
+  title?: string;
+  /** Shown beside the title, usually a TextButton. */
+  action?: ReactNode;
+  children: ReactNode;
+}
+
+/** A card of ListRows. */
+export function RowGroup({title, action, children}: Props): ReactElement {
+  return (
+    <Card style={styles.card}>
+      {title !== undefined && (
+        <Row isSpread style={styles.header}>
+          <AppText variant="bodyStrong" role="heading">
+            {title}
+          </AppText>
+          {action}
+        </Row>
+      )}
+      <View style={styles.clip}>
+        <View style={styles.rows}>{children}</View>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {paddingVertical: 2, gap: 0},
+  header: {minHeight: SIZES.touchTarget, marginBottom: -SIZES.gap, zIndex: 1},
+  // Every row draws a divider above itself; these two styles clip the first one.
+  clip: {overflow: 'hidden'},
+  rows: {marginTop: -1},
+});

@@ -1,0 +1,35 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {IconButton} from '../IconButton';
+import {TextField} from './TextField';
+
+interface Props {
+  placeholder: string;
+  value: string;
+  onChangeText(text: string): void;
+}
+
+export function SearchField(props: Props): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <TextField
+      {...props}
+      label={props.placeholder}
+      isLabelHidden
+      icon="magnify"
+      autoCorrect={false}
+      returnKeyType="search"
+      maxLength={100}
+      trailing={
+        props.value !== '' && (
+          <IconButton
+            icon="close"
+            color="textMuted"
+            label={t('common.clear')}
+            onPress={() => props.onChangeText('')}
+          />
+        )
+      }
+    />
+  );
+}

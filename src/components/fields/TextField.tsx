@@ -1,0 +1,81 @@
+import {useContext, useState, type ReactElement, type ReactNode, type Ref} from 'react';
+import {StyleSheet, TextInput, View, type TextInputProps} from 'react-native';
+import {useServices} from '../../context/ServicesContext';
+import {useColors} from '../../context/ThemeContext';
+import {SIZES} from '../../theme/sizes';
+import {TEXT_STYLES, type TextVariant} from '../../theme/typography';
+import {Icon, type IconName} from '../Icon';
+import {IsInSheetContext} from '../sheets/Sheet';
+import {Field, type FieldProps} from './Field';
+import {FieldBox} from './FieldBox';
+
+export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
+  ref?: Ref<TextInput>;
+  variant?: TextVariant;
+  icon?: IconName;
+  /** Usually an IconButton. */
+  trailing?: ReactNode;
+}
+
+/** For plates, VINs and pass codes. */
+export const CODE_INPUT_PROPS = {
+  variant: 'monoLarge',
+  autoCapitalize: 'characters',
+  autoComplete: 'off',
+  autoCorrect: false,
+} as const;
+
+export function TextField({
+  label,
+  isLabelHidden,
+  hint,
+  error,
+  style,
+  variant = 'input',
+  icon,
+  trailing,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const colors = useColors();
+  const {SheetTextInput} = useServices().capabilities;
+  const Input = useContext(IsInSheetContext) ? SheetTextInput : TextInput;
+  const [isFocused, setIsFocused] = useState(false);
+  const {fontFamily, fontSize} = TEXT_STYLES[inputProps.value ? variant : 'input'];
+
+  return (
+    <Field label={label} isLabelHidden={isLabelHidden} hint={hint} error={error} style={style}>
+      <FieldBox hasError={Boolean(error)} isFocused={isFocused}>
+        {icon && <Icon name={icon} color="textMuted" />}
+        <Input
+          aria-label={label}
+          placeholderTextColor={colors.textMuted}
+          cursorColor={colors.accent}
+          {...inputProps}
+          onFocus={event => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={event => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[styles.input, {fontFamily, fontSize, color: colors.text}]}
+        />
+        {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+      </FieldBox>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: SIZES.touchTarget,
+    paddingHorizontal: 0,
+    paddingVertical: 10,
+  },
+  trailing: {flexDirection: 'row', marginLeft: -SIZES.smallGap, marginRight: -SIZES.gap},
+});

@@ -1,0 +1,30 @@
+import {useTranslation} from 'react-i18next';
+import type {StatusPillProps} from '../components/StatusPill';
+import {useGetOutboxCountsQuery} from '../redux/endpoints/syncEndpoints';
+import {selectIsOnline} from '../redux/slices/syncSlice';
+import {useAppSelector} from './useAppSelector';
+
+/** The most important fact about sync, or null while the outbox is being counted. */
+export function useSyncSummary(): StatusPillProps | null {
+  const {t} = useTranslation();
+  const isOnline = useAppSelector(selectIsOnline);
+  const hasDownloadFailed = useAppSelector(state => state.sync.status.downloadFailure !== null);
+  const {data: counts} = useGetOutboxCountsQuery();
+
+  if (!counts) {
+    return null;
+  }
+  if (counts.pendingCount > 0) {
+    const label = t('sync.pendingCount', {count: counts.pendingCount});
+    return counts.errorCount > 0
+      ? {label, tone: 'danger', icon: 'cloud-alert'}
+      : {label, tone: 'warning', icon: isOnline ? 'cloud-upload' : 'cloud-off-outline'};
+  }
+  if (!isOnline) {
+    return {label: t('sync.offline'), tone: 'neutral', icon: 'cloud-off-outline'};
+  }
+  if (hasDownloadFailed) {
+    return {label: t('sync.notUpdated'), tone: 'warning', icon: 'cloud-alert'};
+  }
+  return {label: t('sync.states.synced'), tone: 'success', icon: 'cloud-check'};
+}

@@ -1,0 +1,9 @@
+export {default as auth} from './auth.json';
+export {default as common} from './common.json';
+export {default as errors} from './errors.json';
+export {default as more} from './more.json';
+export {default as patrol} from './patrol.json';
+export {default as shift} from './shift.json';
+export {default as sync} from './sync.json';
+export {default as tickets} from './tickets.json';
+export {default as validation} from './validation.json';

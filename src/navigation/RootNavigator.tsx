@@ -1,0 +1,55 @@
+import {BottomSheetModalProvider} from '@gorhom/bottom-sheet';
+import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import {useColors} from '../context/ThemeContext';
+import {useAppSelector} from '../hooks/useAppSelector';
+import type {RootState} from '../redux/createStore';
+import {selectHasOpenShift} from '../redux/slices/shiftSlice';
+import {SignInScreen} from '../screens/Auth/SignInScreen';
+import {OffShiftMenuScreen} from '../screens/More/OffShiftMenuScreen';
+import {SettingsScreen} from '../screens/More/SettingsScreen';
+import {SyncStatusScreen} from '../screens/More/SyncStatusScreen';
+import {ShiftStartScreen} from '../screens/Shift/ShiftStartScreen';
+import {IssueTicketScreen} from '../screens/Tickets/IssueTicketScreen';
+import {TicketDetailScreen} from '../screens/Tickets/TicketDetailScreen';
+import {HomeTabs} from './HomeTabs';
+import {Stack} from './routes';
+
+function selectFirstRoute(state: RootState): 'SignIn' | 'ShiftStart' | 'Home' {
+  const {session} = state.auth;
+  if (!session) {
+    return 'SignIn';
+  }
+  return session.officer.role === 'attendant' || selectHasOpenShift(state) ? 'Home' : 'ShiftStart';
+}
+
+export function RootNavigator(): ReactElement {
+  const colors = useColors();
+  const firstRoute = useAppSelector(selectFirstRoute);
+  return (
+    // The key unmounts every screen at once when the session or the shift that they need ends.
+    <NavigationContainer
+      key={firstRoute}
+      theme={{...DefaultTheme, colors: {...DefaultTheme.colors, ...colors}}}>
+      <BottomSheetModalProvider>
+        <Stack.Navigator
+          initialRouteName={firstRoute}
+          screenOptions={{headerShown: false, cardStyle: styles.card}}>
+          <Stack.Screen name="Home" component={HomeTabs} />
+          <Stack.Screen name="IssueTicket" component={IssueTicketScreen} />
+          <Stack.Screen name="OffShiftMenu" component={OffShiftMenuScreen} />
+          <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="ShiftStart" component={ShiftStartScreen} />
+          <Stack.Screen name="SignIn" component={SignInScreen} />
+          <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
+          <Stack.Screen name="TicketDetail" component={TicketDetailScreen} />
+        </Stack.Navigator>
+      </BottomSheetModalProvider>
+    </NavigationContainer>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {flex: 1},
+});

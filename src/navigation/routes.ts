@@ -1,0 +1,43 @@
+import type {Vehicle} from '@curbmark/domain/plate';
+import type {TicketDraft} from '@curbmark/domain/ticket';
+import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
+import type {CompositeScreenProps, NavigatorScreenParams} from '@react-navigation/native';
+import {createStackNavigator, type StackScreenProps} from '@react-navigation/stack';
+
+export type HomeTabParams = {
+  /** With a `vehicle`, Patrol checks that plate. */
+  Patrol: {vehicle?: Vehicle} | undefined;
+  Tickets: undefined;
+  More: undefined;
+};
+
+export type RootStackParams = {
+  Home: NavigatorScreenParams<HomeTabParams> | undefined;
+  IssueTicket: {initialValues: Partial<TicketDraft>};
+  /** More, before a shift has started. */
+  OffShiftMenu: undefined;
+  Settings: undefined;
+  ShiftStart: undefined;
+  SignIn: undefined;
+  SyncStatus: undefined;
+  TicketDetail: {ticketId: string};
+};
+
+export const Stack = createStackNavigator<RootStackParams>();
+
+export type ScreenProps<Name extends keyof RootStackParams> = StackScreenProps<
+  RootStackParams,
+  Name
+>;
+
+export type TabProps<Name extends keyof HomeTabParams> = CompositeScreenProps<
+  BottomTabScreenProps<HomeTabParams, Name>,
+  StackScreenProps<RootStackParams>
+>;
+
+type RootStack = typeof Stack;
+
+declare module '@react-navigation/core' {
+  // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Types useNavigation().
+  interface RootNavigator extends RootStack {}
+}

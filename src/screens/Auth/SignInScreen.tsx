@@ -1,0 +1,45 @@
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Banner} from '../../components/Banner';
+import {useAppSelector} from '../../hooks/useAppSelector';
+import {useGetOutboxCountsQuery} from '../../redux/endpoints/syncEndpoints';
+import {selectIsOnline} from '../../redux/slices/syncSlice';
+import {CodeStep} from './components/CodeStep';
+import {EmailStep} from './components/EmailStep';
+import {SignInLayout} from './components/SignInLayout';
+
+export function SignInScreen(): ReactElement {
+  const {t} = useTranslation();
+  const isOnline = useAppSelector(selectIsOnline);
+  const pendingCount = useGetOutboxCountsQuery().data?.pendingCount ?? 0;
+  const [{email, isCodeSent}, setProgress] = useState({email: '', isCodeSent: false});
+
+  return (
+    <SignInLayout>
+      {!isOnline && (
+        <Banner
+          tone="warning"
+          icon="cloud-off-outline"
+          title={t('auth.offlineTitle')}
+          message={t('auth.offlineMessage')}
+        />
+      )}
+      {isCodeSent ? (
+        <CodeStep email={email} onChangeEmail={() => setProgress({email, isCodeSent: false})} />
+      ) : (
+        <EmailStep
+          initialEmail={email}
+          onCodeSent={sentTo => setProgress({email: sentTo, isCodeSent: true})}
+        />
+      )}
+      {pendingCount > 0 && (
+        <Banner
+          tone="accent"
+          icon="cloud-upload"
+          title={t('sync.recordsWaiting', {count: pendingCount})}
+          message={t('auth.pendingMessage')}
+        />
+      )}
+    </SignInLayout>
+  );
+}

@@ -1,0 +1,35 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ListRow} from '../../../components/ListRow';
+import {RowGroup} from '../../../components/RowGroup';
+import {useAppSelector} from '../../../hooks/useAppSelector';
+import {useLastSyncText} from '../../../hooks/useLastSyncText';
+import {selectHasOpenShift} from '../../../redux/slices/shiftSlice';
+import {ChangeZoneRow} from './ChangeZoneRow';
+import {SignOutRow} from './SignOutRow';
+
+export function MoreMenu(): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const hasOpenShift = useAppSelector(selectHasOpenShift);
+  const lastSyncText = useLastSyncText('sync.lastSync');
+  return (
+    <RowGroup>
+      {hasOpenShift && <ChangeZoneRow />}
+      <ListRow
+        icon="cloud-sync"
+        title={t('sync.title')}
+        subtitle={lastSyncText}
+        onPress={() => navigation.navigate('SyncStatus')}
+      />
+      <ListRow
+        icon="cog"
+        title={t('more.settings.title')}
+        subtitle={t('more.settings.summary')}
+        onPress={() => navigation.navigate('Settings')}
+      />
+      <SignOutRow />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,88 @@
+import {normalizePlate, vehicleSchema, type Vehicle} from '@curbmark/domain/plate';
+import {useEffect, useEffectEvent, useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {HomeHeader} from '../../components/HomeHeader';
+import {Screen} from '../../components/Screen';
+import {useServices} from '../../context/ServicesContext';
+import type {PlateCheckRecord} from '../../database/plateChecks';
+import {useAppSelector} from '../../hooks/useAppSelector';
+import {useAsyncAction} from '../../hooks/useAsyncAction';
+import {useSchemaForm} from '../../hooks/useSchemaForm';
+import {useShift} from '../../hooks/useShift';
+import type {TabProps} from '../../navigation/routes';
+import {selectSettings} from '../../redux/slices/syncSlice';
+import {PlateEntry} from './components/PlateEntry';
+import {PlateResult} from './components/PlateResult';
+import {RecentChecks} from './components/RecentChecks';
+import {ShiftSummary} from './components/ShiftSummary';
+
+export function PatrolScreen({navigation, route}: TabProps<'Patrol'>): ReactElement {
+  const {t} = useTranslation();
+  const {capabilities, plateCheckService} = useServices();
+  const {currentZone} = useShift();
+  const emptyVehicle = {plate: '', state: useAppSelector(selectSettings)?.defaultState ?? ''};
+  const form = useSchemaForm(vehicleSchema, emptyVehicle);
+  const [lastCheck, setLastCheck] = useState<PlateCheckRecord | null>(null);
+
+  // A result disappears as soon as the fields name another vehicle.
+  const vehicle = {plate: normalizePlate(form.watch('plate')), state: form.watch('state')};
+  const check =
+    lastCheck?.plate === vehicle.plate && lastCheck.state === vehicle.state ? lastCheck : null;
+
+  const [checkVehicle] = useAsyncAction(async ({plate, state}: Vehicle) => {
+    form.reset({plate, state});
+    const newCheck = await plateCheckService.checkPlate({plate, state});
+    capabilities.haptics.triggerHaptic(newCheck.verdict === 'legal' ? 'success' : 'warning');
+    setLastCheck(newCheck);
+  });
+
+  function clearCheck(): void {
+    form.reset(emptyVehicle);
+    setLastCheck(null);
+  }
+
+  const requestedVehicle = route.params?.vehicle;
+  const onVehicleRequested = useEffectEvent(checkVehicle);
+  useEffect(() => {
+    if (requestedVehicle) {
+      onVehicleRequested(requestedVehicle);
+      navigation.setParams({vehicle: undefined});
+    }
+  }, [navigation, requestedVehicle]);
+
+  return (
+    <Screen
+      header={
+        <HomeHeader
+          title={currentZone.name}
+          subtitle={t('patrol.timeLimit', {minutes: currentZone.timeLimitMin})}
+        />
+      }
+      actions={
+        check
+          ? [
+              {
+                label: t('tickets.issueTicket'),
+                variant: check.verdict === 'legal' ? 'secondary' : 'primary',
+                onPress: () => navigation.navigate('IssueTicket', {initialValues: vehicle}),
+              },
+            ]
+          : []
+      }>
+      <PlateEntry
+        control={form.control}
+        hasResult={check !== null}
+        onSubmit={form.handleSubmit(values => checkVehicle(values))}
+        onClear={clearCheck}
+      />
+      {check ? (
+        <PlateResult vehicle={vehicle} />
+      ) : (
+        <>
+          <ShiftSummary />
+          <RecentChecks onSelect={checkVehicle} />
+        </>
+      )}
+    </Screen>
+  );
+}

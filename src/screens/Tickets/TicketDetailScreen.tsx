@@ -1,0 +1,61 @@
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {AppText} from '../../components/AppText';
+import {QueryView} from '../../components/QueryView';
+import {Screen} from '../../components/Screen';
+import {ScreenHeader} from '../../components/ScreenHeader';
+import {SyncStatePill} from '../../components/SyncStatePill';
+import {TicketFacts} from '../../components/tickets/TicketFacts';
+import {TicketSummaryCard} from '../../components/tickets/TicketSummaryCard';
+import {useSession} from '../../hooks/useSession';
+import type {ScreenProps} from '../../navigation/routes';
+import {useGetTicketQuery} from '../../redux/endpoints/ticketEndpoints';
+import {getVoidOption} from '../../services/tickets/getVoidOption';
+import {VoidBanner} from './components/VoidBanner';
+import {VoidTicketSheet} from './components/VoidTicketSheet';
+
+export function TicketDetailScreen({route}: ScreenProps<'TicketDetail'>): ReactElement {
+  const {t} = useTranslation();
+  const {ticketId} = route.params;
+  const {officer} = useSession();
+  const query = useGetTicketQuery(ticketId);
+  const [isVoidSheetOpen, setIsVoidSheetOpen] = useState(false);
+  const voidOption = query.data ? getVoidOption(query.data, officer.role) : null;
+
+  const title = (
+    <>
+      {t('tickets.ticket')} <AppText variant="monoLarge">{query.data?.number}</AppText>
+    </>
+  );
+
+  return (
+    <Screen
+      header={<ScreenHeader title={title} />}
+      actions={[
+        voidOption !== null && {
+          label: t(`tickets.${voidOption}.action`),
+          variant: 'dangerSecondary',
+          onPress: () => setIsVoidSheetOpen(true),
+        },
+      ]}>
+      <QueryView query={query}>
+        {ticket => (
+          <>
+            <VoidBanner ticket={ticket} />
+            <TicketSummaryCard ticket={ticket}>
+              <SyncStatePill syncState={ticket.syncState} />
+            </TicketSummaryCard>
+            <TicketFacts ticket={ticket} origin={ticket.issueContext} />
+          </>
+        )}
+      </QueryView>
+      {isVoidSheetOpen && voidOption && (
+        <VoidTicketSheet
+          ticketId={ticketId}
+          voidOption={voidOption}
+          onClose={() => setIsVoidSheetOpen(false)}
+        />
+      )}
+    </Screen>
+  );
+}
