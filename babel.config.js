@@ -3,6 +3,8 @@ module.exports = {
   plugins: [
     // Metro rejects zod's `export * as`.
     '@babel/plugin-transform-export-namespace-from',
+    // The FormatJS polyfills use static class blocks.
+    '@babel/plugin-transform-class-static-block',
     'react-native-worklets/plugin',
   ],
   overrides: [

@@ -10,6 +10,7 @@ import {registerApiKeyRoutes} from './apiKeys/routes';
 import {registerAccessControl} from './auth/accessControl';
 import {registerAuthRoutes} from './auth/routes';
 import type {Server, ServerDependencies} from './dependencies';
+import {registerConnectionDrain} from './http/drain';
 import {registerErrorHandlers} from './http/errors';
 import {registerHealthRoute} from './http/health';
 import {createLoggerOptions} from './http/logging';
@@ -30,6 +31,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
   server.setValidatorCompiler(validatorCompiler);
   server.setSerializerCompiler(serializerCompiler);
   registerErrorHandlers(server);
+  registerConnectionDrain(server);
   await server.register(compress, {encodings: ['gzip'], globalDecompression: false});
   await server.register(multipart);
   // The API description is public, so it is registered before access control.

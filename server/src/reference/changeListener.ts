@@ -11,7 +11,7 @@ export async function listenForChanges(
   onChange: () => void,
 ): Promise<() => Promise<void>> {
   let client: Client;
-  let reconnectTimer: NodeJS.Timeout | undefined;
+  let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
 
   function scheduleReconnect(): void {
     clearTimeout(reconnectTimer);
