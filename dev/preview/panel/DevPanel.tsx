@@ -1,0 +1,15 @@
+import type {ReactElement} from 'react';
+import {ClockSection} from './ClockSection';
+import type {SectionProps} from './controls';
+import {DeviceSection} from './DeviceSection';
+import {SignInSection} from './SignInSection';
+
+export function DevPanel({device}: SectionProps): ReactElement {
+  return (
+    <>
+      <SignInSection device={device} />
+      <DeviceSection device={device} />
+      <ClockSection device={device} />
+    </>
+  );
+}

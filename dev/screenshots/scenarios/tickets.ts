@@ -1,0 +1,63 @@
+import {checkPlate, fillTicketForm, issueTicket, openPatrol} from '../../browser/officerActions';
+import {seedDatabase} from '../../seed/seedDatabase';
+import type {Scenario} from '../captureVariants';
+
+export const runScenario: Scenario = async (session, captureState) => {
+  await seedDatabase(session.backend);
+  const app = await openPatrol(session);
+  await app.pressControl('Tickets');
+  await app.waitForText('No tickets this shift');
+  await captureState(app, 'list-empty');
+
+  await checkPlate(app, '3RTB516');
+  await app.pressControl('Issue Ticket');
+  await app.fillField('Plate', 'A');
+  await app.pressControl('Save');
+  await captureState(app, 'form-errors');
+  await app.pressControl('Violation');
+  await captureState(app, 'violation-picker');
+  await app.pressControl('Close');
+  await app.fillField('Plate', '3RTB516');
+  await fillTicketForm(app);
+  await app.fillField('Make', 'Toyota');
+  await app.fillField('Colour', 'Silver');
+  await captureState(app, 'form');
+  await app.pressControl('More details');
+  await app.fillField('VIN', '1HGCM82633A004352');
+  await app.fillField('Body type', 'Sedan');
+  await captureState(app, 'form-details');
+  await app.pressControl('Back');
+  await captureState(app, 'form-discard');
+  await app.pressControl('Keep editing');
+  await app.pressControl('Save');
+  await app.waitForText('Request void');
+  await captureState(app, 'detail');
+  await app.pressControl('Request void');
+  await app.pressControl('Wrong plate');
+  await captureState(app, 'request-void');
+  await app.pressControl('Send request');
+  await captureState(app, 'detail-void-requested');
+  await app.pressControl('Back');
+
+  await issueTicket(app, '2PLK884', 'P04');
+  await app.pressControl('Back');
+  await app.setNetworkType('offline');
+  await issueTicket(app, '9BND771', 'P09');
+  await app.pressControl('Void');
+  await app.pressControl('Duplicate');
+  await app.pressControl('Void ticket');
+  await captureState(app, 'detail-voided');
+  await app.pressControl('Back');
+  await issueTicket(app, '6VNM203', 'P02');
+  await app.pressControl('Back');
+
+  await app.pressControl('Tickets');
+  await captureState(app, 'list');
+  await app.pressControl('Dates');
+  await captureState(app, 'list-dates');
+  await app.pressControl('2 pending');
+  await captureState(app, 'sync-pending');
+  await app.setNetworkType('wifi');
+  await app.waitForText('Everything is sent');
+  await captureState(app, 'sync-done');
+};

@@ -1,0 +1,48 @@
+import type {DeviceCapabilities} from '../../src/capabilities/DeviceCapabilities';
+import type {SqlExecutor} from '../../src/capabilities/SqlExecutor';
+import type {AdjustableClock} from './clock';
+import {createHapticsStandIn, type HapticsStandIn} from './haptics';
+import {createMemoryKeychain} from './keychain';
+import {createNetworkStandIn, type NetworkStandIn} from './network';
+import {createPermissionsStandIn, type PermissionsStandIn} from './permissions';
+
+/** Device capabilities, with the controls that tests and the dev panel use. */
+export interface StandIns extends DeviceCapabilities {
+  clock: AdjustableClock;
+  haptics: HapticsStandIn;
+  network: NetworkStandIn;
+  permissions: PermissionsStandIn;
+}
+
+interface StandInOptions {
+  apiUrl: string;
+  clock: AdjustableClock;
+  sql: SqlExecutor;
+}
+
+/**
+ * These stand-ins use neither React Native nor the DOM, so benchmarks run them in plain Node. The
+ * preview and the screen tests replace the ones that draw.
+ */
+export function createStandIns({apiUrl, clock, sql}: StandInOptions): StandIns {
+  const network = createNetworkStandIn();
+  return {
+    clock,
+    datePicker: {pickDate: async () => null, pickTime: async () => null},
+    deviceInfo: {
+      model: 'Development phone',
+      languageCode: 'en',
+      windowMetrics: {
+        frame: {x: 0, y: 0, width: 412, height: 860},
+        insets: {top: 0, right: 0, bottom: 0, left: 0},
+      },
+    },
+    haptics: createHapticsStandIn(),
+    http: {apiUrl, adapter: network.adapter},
+    keychain: createMemoryKeychain(),
+    network,
+    permissions: createPermissionsStandIn(),
+    SheetTextInput: () => null,
+    sql,
+  };
+}
