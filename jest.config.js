@@ -8,7 +8,6 @@ const TRANSFORMED_PACKAGES = [
   '@formatjs',
   'immer',
   'react-redux',
-  'fastify-type-provider-zod',
 ];
 
 const sharedOptions = {
@@ -31,7 +30,11 @@ module.exports = {
       displayName: 'screens',
       testMatch: ['**/*.test.tsx'],
       preset: '@react-native/jest-preset',
-      resolver: 'react-native-reanimated/jest/resolver',
+      // The real server runs in the same process, and its packages need the 'node' condition.
+      testEnvironment: 'node',
+      testEnvironmentOptions: {customExportConditions: ['react-native', 'node']},
+      haste: {defaultPlatform: 'android', platforms: ['android', 'native']},
+      resolver: '<rootDir>/test/support/resolver.js',
       setupFiles: ['react-native-gesture-handler/jestSetup'],
       setupFilesAfterEnv: ['<rootDir>/test/support/setupScreens.ts'],
     },

@@ -1,0 +1,68 @@
+import {randomUUID} from 'node:crypto';
+import {REFERENCE_RESOURCE_NAMES} from '@curbmark/domain/reference';
+import {createApiKeyClient, createHttpClient, createUserClient} from '../../dev/backend/clients';
+import {ATTENDANT, OFFICER, SUPERVISOR} from '../../dev/seed/testLogins';
+import {startTestBackend} from '../support/testBackend';
+
+const CLIENT_FACTORIES = {
+  '-': backend => createHttpClient(backend),
+  A: backend => createUserClient(backend, ATTENDANT),
+  O: backend => createUserClient(backend, OFFICER),
+  S: backend => createUserClient(backend, SUPERVISOR),
+  F: backend => createApiKeyClient(backend, 'feed'),
+  B: backend => createApiKeyClient(backend, 'backOffice'),
+};
+
+const PUBLIC = '-AOSFB';
+
+/** The callers that each route admits, as keys of CLIENT_FACTORIES. */
+const EXPECTED_ACCESS = {
+  'GET /health': PUBLIC,
+  'POST /auth/code/request': PUBLIC,
+  'POST /auth/code/verify': PUBLIC,
+  'POST /auth/sign-out': 'AOS',
+  'GET /officers': 'S',
+  'PUT /officers/{id}': 'S',
+  'PATCH /settings': 'S',
+  'POST /api-keys': 'S',
+  'GET /reference': 'AOS',
+  ...Object.fromEntries(
+    REFERENCE_RESOURCE_NAMES.flatMap(resource => [
+      [`PUT /reference/${resource}/{id}`, 'SB'],
+      [`DELETE /reference/${resource}/{id}`, 'SB'],
+    ]),
+  ),
+  'POST /shifts': 'OS',
+  'POST /tickets': 'OS',
+  'GET /tickets/{id}': 'OSB',
+  'POST /tickets/{id}/void': 'SB',
+  'POST /tickets/{id}/void-request': 'O',
+};
+
+it('lists every route of the server', async () => {
+  const backend = await startTestBackend();
+
+  const {data: openApi} = await createHttpClient(backend).get('/docs/json');
+
+  const routes = Object.entries(openApi.paths).flatMap(([path, operations]) =>
+    Object.keys(operations).map(method => `${method.toUpperCase()} ${path}`),
+  );
+  expect(routes.sort()).toEqual(Object.keys(EXPECTED_ACCESS).sort());
+});
+
+it.each(Object.keys(CLIENT_FACTORIES))('admits caller %s to its routes only', async caller => {
+  const backend = await startTestBackend();
+  const refusalStatus = caller === '-' ? 401 : 403;
+
+  for (const [route, admittedCallers] of Object.entries(EXPECTED_ACCESS)) {
+    const [method, path] = route.split(' ');
+    // A new client per route, because sign-out revokes the token.
+    const client = await CLIENT_FACTORIES[caller](backend);
+    const {status} = await client.request({method, url: path.replace(/{\w+}/g, randomUUID())});
+
+    expect({route, result: [401, 403].includes(status) ? status : 'admitted'}).toEqual({
+      route,
+      result: admittedCallers.includes(caller) ? 'admitted' : refusalStatus,
+    });
+  }
+});
