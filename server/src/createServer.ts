@@ -16,6 +16,7 @@ import {registerHealthRoute} from './http/health';
 import {createLoggerOptions} from './http/logging';
 import {registerOpenApi} from './http/openApi';
 import {registerOfficerRoutes} from './officers/routes';
+import {registerPlateReadRoutes} from './plateReads/routes';
 import {registerChangeSocket} from './reference/changeSocket';
 import {registerReferenceRoutes} from './reference/routes';
 import {registerSettingsRoutes} from './settings/routes';
@@ -43,6 +44,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
   registerChangeSocket(server, dependencies);
   registerHealthRoute(server, dependencies);
   registerOfficerRoutes(server, dependencies);
+  registerPlateReadRoutes(server, dependencies);
   registerReferenceRoutes(server, dependencies);
   registerSettingsRoutes(server, dependencies);
   registerShiftRoutes(server, dependencies);

@@ -32,6 +32,7 @@ const EXPECTED_ACCESS = {
       [`DELETE /reference/${resource}/{id}`, 'SB'],
     ]),
   ),
+  'POST /plate-reads': 'OS',
   'POST /shifts': 'OS',
   'POST /tickets': 'OS',
   'GET /tickets/{id}': 'OSB',

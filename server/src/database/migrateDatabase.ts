@@ -5,6 +5,7 @@ import {TICKETS_SQL} from './migrations/003_tickets';
 import {SESSIONS_SQL} from './migrations/004_sessions';
 import {ENTRY_SQL} from './migrations/005_entry';
 import {PATROL_SQL} from './migrations/006_patrol';
+import {PLATE_READS_SQL} from './migrations/007_plateReads';
 import type {Database} from './schema';
 
 function createMigration(statements: string): Migration {
@@ -23,6 +24,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '004_sessions': createMigration(SESSIONS_SQL),
   '005_entry': createMigration(ENTRY_SQL),
   '006_patrol': createMigration(PATROL_SQL),
+  '007_plateReads': createMigration(PLATE_READS_SQL),
 };
 
 export async function migrateDatabase(database: Database): Promise<void> {
