@@ -2,9 +2,12 @@ import {TextInput} from 'react-native';
 import {createStandIns, type StandIns} from '../standIns/createStandIns';
 import {browserDatePicker} from './browserDatePicker';
 import {createBrowserKeychain, openBrowserDatabase} from './browserStorage';
+import {createCameraScene, type CameraScene} from './cameraScene';
 import {connectControlClient, type ControlClient} from './controlClient';
+import {createPreviewBarcodeCamera} from './createPreviewBarcodeCamera';
 
 export interface PreviewDevice extends StandIns {
+  cameraScene: CameraScene;
   control: ControlClient;
 }
 
@@ -16,8 +19,11 @@ export async function createPreviewDevice(deviceName: string): Promise<PreviewDe
     clock: control.clock,
     sql: await openBrowserDatabase(deviceName),
   });
+  const cameraScene = createCameraScene();
   return {
     ...standIns,
+    BarcodeCamera: createPreviewBarcodeCamera(standIns, cameraScene),
+    cameraScene,
     control,
     datePicker: browserDatePicker,
     keychain: createBrowserKeychain(deviceName),

@@ -1,5 +1,6 @@
 import type {DeviceCapabilities} from '../../src/capabilities/DeviceCapabilities';
 import type {SqlExecutor} from '../../src/capabilities/SqlExecutor';
+import {createBarcodeCameraStandIn, type BarcodeCameraStandIn} from './barcodeCamera';
 import type {AdjustableClock} from './clock';
 import {createHapticsStandIn, type HapticsStandIn} from './haptics';
 import {createMemoryKeychain} from './keychain';
@@ -7,7 +8,7 @@ import {createNetworkStandIn, type NetworkStandIn} from './network';
 import {createPermissionsStandIn, type PermissionsStandIn} from './permissions';
 
 /** Device capabilities, with the controls that tests and the dev panel use. */
-export interface StandIns extends DeviceCapabilities {
+export interface StandIns extends DeviceCapabilities, BarcodeCameraStandIn {
   clock: AdjustableClock;
   haptics: HapticsStandIn;
   network: NetworkStandIn;
@@ -27,6 +28,7 @@ interface StandInOptions {
 export function createStandIns({apiUrl, clock, sql}: StandInOptions): StandIns {
   const network = createNetworkStandIn();
   return {
+    ...createBarcodeCameraStandIn(),
     clock,
     datePicker: {pickDate: async () => null, pickTime: async () => null},
     deviceInfo: {

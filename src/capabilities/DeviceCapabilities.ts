@@ -1,6 +1,7 @@
 import type {ComponentType} from 'react';
 import type {TextInputProps} from 'react-native';
 import type {Metrics} from 'react-native-safe-area-context';
+import type {BarcodeCameraProps} from './Camera';
 import type {Clock} from './Clock';
 import type {HttpTransport, NetworkMonitor} from './Network';
 import type {Permissions} from './Permissions';
@@ -35,6 +36,7 @@ export interface DeviceInfo {
 
 /** Everything that the app needs from the phone. */
 export interface DeviceCapabilities {
+  BarcodeCamera: ComponentType<BarcodeCameraProps>;
   clock: Clock;
   datePicker: DatePicker;
   deviceInfo: DeviceInfo;

@@ -1,5 +1,6 @@
 import {BottomSheetTextInput} from '@gorhom/bottom-sheet';
 import type {DeviceCapabilities} from '../capabilities/DeviceCapabilities';
+import {BarcodeCamera} from './BarcodeCamera';
 import {clock} from './clock';
 import {datePicker} from './datePicker';
 import {getDeviceInfo} from './deviceInfo';
@@ -11,6 +12,7 @@ import {createSqlExecutor} from './sqlExecutor';
 
 export function createNativeCapabilities(): DeviceCapabilities {
   return {
+    BarcodeCamera,
     clock,
     datePicker,
     deviceInfo: getDeviceInfo(),

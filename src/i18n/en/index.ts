@@ -1,4 +1,5 @@
 export {default as auth} from './auth.json';
+export {default as camera} from './camera.json';
 export {default as common} from './common.json';
 export {default as errors} from './errors.json';
 export {default as more} from './more.json';
