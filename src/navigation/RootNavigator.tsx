@@ -6,6 +6,8 @@ import {useColors} from '../context/ThemeContext';
 import {useAppSelector} from '../hooks/useAppSelector';
 import type {RootState} from '../redux/createStore';
 import {selectHasOpenShift} from '../redux/slices/shiftSlice';
+import {ViolationCodeFormScreen} from '../screens/Admin/ViolationCodes/ViolationCodeFormScreen';
+import {ViolationCodesScreen} from '../screens/Admin/ViolationCodes/ViolationCodesScreen';
 import {SignInScreen} from '../screens/Auth/SignInScreen';
 import {OffShiftMenuScreen} from '../screens/More/OffShiftMenuScreen';
 import {SettingsScreen} from '../screens/More/SettingsScreen';
@@ -44,6 +46,8 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="SignIn" component={SignInScreen} />
           <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
           <Stack.Screen name="TicketDetail" component={TicketDetailScreen} />
+          <Stack.Screen name="ViolationCodeForm" component={ViolationCodeFormScreen} />
+          <Stack.Screen name="ViolationCodes" component={ViolationCodesScreen} />
         </Stack.Navigator>
       </BottomSheetModalProvider>
     </NavigationContainer>

@@ -1,4 +1,5 @@
 import type {Vehicle} from '@curbmark/domain/plate';
+import type {ViolationCode} from '@curbmark/domain/reference';
 import type {TicketDraft} from '@curbmark/domain/ticket';
 import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
 import type {CompositeScreenProps, NavigatorScreenParams} from '@react-navigation/native';
@@ -13,6 +14,11 @@ export type HomeTabParams = {
 
 export type RootStackParams = {
   Home: NavigatorScreenParams<HomeTabParams> | undefined;
+  Import: {
+    resource: 'violation-codes' | 'permits' | 'scofflaw-entries' | 'passes';
+    /** Required for passes. */
+    eventId?: string;
+  };
   IssueTicket: {initialValues: Partial<TicketDraft>};
   /** More, before a shift has started. */
   OffShiftMenu: undefined;
@@ -21,6 +27,8 @@ export type RootStackParams = {
   SignIn: undefined;
   SyncStatus: undefined;
   TicketDetail: {ticketId: string};
+  ViolationCodeForm: {violationCode?: ViolationCode};
+  ViolationCodes: undefined;
 };
 
 export const Stack = createStackNavigator<RootStackParams>();

@@ -17,7 +17,15 @@ export interface Failure {
   message: string;
 }
 
+/** A mutation's `unwrap()` rejects with a Failure instead of an Error. */
+function isFailure(value: unknown): value is Failure {
+  return value instanceof Object && !(value instanceof Error) && 'code' in value;
+}
+
 export function convertToFailure(error: unknown): Failure {
+  if (isFailure(error)) {
+    return error;
+  }
   if (error instanceof ApiError || error instanceof StorageError || error instanceof ServiceError) {
     return {code: error.code, message: error.message};
   }

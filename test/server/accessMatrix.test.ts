@@ -28,6 +28,7 @@ const EXPECTED_ACCESS = {
   'GET /reference': 'AOS',
   ...Object.fromEntries(
     REFERENCE_RESOURCE_NAMES.flatMap(resource => [
+      [`GET /reference/${resource}`, 'SB'],
       [`PUT /reference/${resource}/{id}`, 'SB'],
       [`DELETE /reference/${resource}/{id}`, 'SB'],
     ]),

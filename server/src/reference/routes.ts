@@ -2,11 +2,13 @@ import {idParamsSchema} from '@curbmark/domain/fields';
 import {ROLES} from '@curbmark/domain/officer';
 import {REFERENCE_RESOURCE_NAMES} from '@curbmark/domain/reference';
 import {referencePageSchema} from '@curbmark/domain/referencePage';
+import {passSearchSchema, referenceSearchSchema} from '@curbmark/domain/referenceSearch';
 import {z} from 'zod';
 import {getUser} from '../auth/accessControl';
 import type {Server, ServerDependencies} from '../dependencies';
 import {recordDeviceSync} from '../devices/queries';
 import {readReferencePage} from './readReferencePage';
+import {searchReferenceRecords} from './searchQueries';
 import {deleteReferenceRecord, RESOURCE_SCHEMAS, saveReferenceRecord} from './writeQueries';
 
 export function registerReferenceRoutes(
@@ -32,6 +34,24 @@ export function registerReferenceRoutes(
 
   for (const resource of REFERENCE_RESOURCE_NAMES) {
     const {input, output} = RESOURCE_SCHEMAS[resource];
+
+    server.route({
+      method: 'GET',
+      url: `/reference/${resource}`,
+      config: {access: ['supervisor', 'backOffice']},
+      schema: {
+        summary: `Search ${resource}, a page at a time`,
+        querystring: resource === 'passes' ? passSearchSchema : referenceSearchSchema,
+        response: {
+          200: z.object({
+            records: z.array(output),
+            cursor: z.string().nullable(),
+            totalCount: z.int(),
+          }),
+        },
+      },
+      handler: request => searchReferenceRecords(database, resource, request.query),
+    });
 
     server.route({
       method: 'PUT',

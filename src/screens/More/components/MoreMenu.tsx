@@ -5,31 +5,37 @@ import {ListRow} from '../../../components/ListRow';
 import {RowGroup} from '../../../components/RowGroup';
 import {useAppSelector} from '../../../hooks/useAppSelector';
 import {useLastSyncText} from '../../../hooks/useLastSyncText';
+import {useSession} from '../../../hooks/useSession';
 import {selectHasOpenShift} from '../../../redux/slices/shiftSlice';
+import {AdminGrid} from '../../Admin/components/AdminGrid';
 import {ChangeZoneRow} from './ChangeZoneRow';
 import {SignOutRow} from './SignOutRow';
 
 export function MoreMenu(): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const isSupervisor = useSession().officer.role === 'supervisor';
   const hasOpenShift = useAppSelector(selectHasOpenShift);
   const lastSyncText = useLastSyncText('sync.lastSync');
   return (
-    <RowGroup>
-      {hasOpenShift && <ChangeZoneRow />}
-      <ListRow
-        icon="cloud-sync"
-        title={t('sync.title')}
-        subtitle={lastSyncText}
-        onPress={() => navigation.navigate('SyncStatus')}
-      />
-      <ListRow
-        icon="cog"
-        title={t('more.settings.title')}
-        subtitle={t('more.settings.summary')}
-        onPress={() => navigation.navigate('Settings')}
-      />
-      <SignOutRow />
-    </RowGroup>
+    <>
+      {isSupervisor && <AdminGrid />}
+      <RowGroup>
+        {hasOpenShift && <ChangeZoneRow />}
+        <ListRow
+          icon="cloud-sync"
+          title={t('sync.title')}
+          subtitle={lastSyncText}
+          onPress={() => navigation.navigate('SyncStatus')}
+        />
+        <ListRow
+          icon="cog"
+          title={t('more.settings.title')}
+          subtitle={t('more.settings.summary')}
+          onPress={() => navigation.navigate('Settings')}
+        />
+        <SignOutRow />
+      </RowGroup>
+    </>
   );
 }
