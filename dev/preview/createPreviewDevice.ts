@@ -1,6 +1,8 @@
 import {TextInput} from 'react-native';
 import {createStandIns, type StandIns} from '../standIns/createStandIns';
 import {browserDatePicker} from './browserDatePicker';
+import {createBrowserFileStore} from './browserFileStore';
+import {createBrowserPhotoPicker} from './browserPhotoPicker';
 import {createBrowserKeychain, openBrowserDatabase} from './browserStorage';
 import {createCameraScene, type CameraScene} from './cameraScene';
 import {connectControlClient, type ControlClient} from './controlClient';
@@ -26,7 +28,9 @@ export async function createPreviewDevice(deviceName: string): Promise<PreviewDe
     cameraScene,
     control,
     datePicker: browserDatePicker,
+    fileStore: createBrowserFileStore(deviceName),
     keychain: createBrowserKeychain(deviceName),
+    photoPicker: createBrowserPhotoPicker(),
     SheetTextInput: TextInput,
   };
 }

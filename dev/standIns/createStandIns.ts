@@ -2,10 +2,13 @@ import type {DeviceCapabilities} from '../../src/capabilities/DeviceCapabilities
 import type {SqlExecutor} from '../../src/capabilities/SqlExecutor';
 import {createBarcodeCameraStandIn, type BarcodeCameraStandIn} from './barcodeCamera';
 import type {AdjustableClock} from './clock';
+import {createFileStoreStandIn} from './fileStore';
 import {createHapticsStandIn, type HapticsStandIn} from './haptics';
 import {createMemoryKeychain} from './keychain';
+import {createLocationStandIn} from './location';
 import {createNetworkStandIn, type NetworkStandIn} from './network';
 import {createPermissionsStandIn, type PermissionsStandIn} from './permissions';
+import {createPhotoPickerStandIn} from './photoPicker';
 
 /** Device capabilities, with the controls that tests and the dev panel use. */
 export interface StandIns extends DeviceCapabilities, BarcodeCameraStandIn {
@@ -39,11 +42,14 @@ export function createStandIns({apiUrl, clock, sql}: StandInOptions): StandIns {
         insets: {top: 0, right: 0, bottom: 0, left: 0},
       },
     },
+    fileStore: createFileStoreStandIn(),
     haptics: createHapticsStandIn(),
     http: {apiUrl, adapter: network.adapter},
     keychain: createMemoryKeychain(),
+    location: createLocationStandIn(),
     network,
     permissions: createPermissionsStandIn(),
+    photoPicker: createPhotoPickerStandIn(),
     SheetTextInput: () => null,
     sql,
   };

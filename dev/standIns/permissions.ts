@@ -13,6 +13,7 @@ export function createPermissionsStandIn(): PermissionsStandIn {
     camera: true,
     location: true,
     notifications: true,
+    storage: true,
   });
   const settingsOpenCount = createObservable(0);
   return {

@@ -16,6 +16,7 @@ import {registerHealthRoute} from './http/health';
 import {createLoggerOptions} from './http/logging';
 import {registerOpenApi} from './http/openApi';
 import {registerOfficerRoutes} from './officers/routes';
+import {registerPhotoRoutes} from './photos/routes';
 import {registerPlateReadRoutes} from './plateReads/routes';
 import {registerChangeSocket} from './reference/changeSocket';
 import {registerReferenceRoutes} from './reference/routes';
@@ -44,6 +45,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
   registerChangeSocket(server, dependencies);
   registerHealthRoute(server, dependencies);
   registerOfficerRoutes(server, dependencies);
+  registerPhotoRoutes(server, dependencies);
   registerPlateReadRoutes(server, dependencies);
   registerReferenceRoutes(server, dependencies);
   registerSettingsRoutes(server, dependencies);

@@ -3,8 +3,11 @@ import type {TextInputProps} from 'react-native';
 import type {Metrics} from 'react-native-safe-area-context';
 import type {BarcodeCameraProps} from './Camera';
 import type {Clock} from './Clock';
+import type {FileStore} from './FileStore';
+import type {LocationProvider} from './Location';
 import type {HttpTransport, NetworkMonitor} from './Network';
 import type {Permissions} from './Permissions';
+import type {PhotoPicker} from './PhotoPicker';
 import type {SqlExecutor} from './SqlExecutor';
 
 export interface Keychain {
@@ -40,11 +43,14 @@ export interface DeviceCapabilities {
   clock: Clock;
   datePicker: DatePicker;
   deviceInfo: DeviceInfo;
+  fileStore: FileStore;
   haptics: Haptics;
   http: HttpTransport;
   keychain: Keychain;
+  location: LocationProvider;
   network: NetworkMonitor;
   permissions: Permissions;
+  photoPicker: PhotoPicker;
   /** A text input that keeps its bottom sheet above the keyboard. */
   SheetTextInput: ComponentType<TextInputProps>;
   sql: SqlExecutor;

@@ -1,4 +1,4 @@
-export type PermissionName = 'bluetooth' | 'camera' | 'location' | 'notifications';
+export type PermissionName = 'bluetooth' | 'camera' | 'location' | 'notifications' | 'storage';
 
 export interface Permissions {
   hasPermission(name: PermissionName): Promise<boolean>;

@@ -4,10 +4,13 @@ import {BarcodeCamera} from './BarcodeCamera';
 import {clock} from './clock';
 import {datePicker} from './datePicker';
 import {getDeviceInfo} from './deviceInfo';
+import {fileStore} from './fileStore';
 import {haptics} from './haptics';
 import {keychain} from './keychain';
+import {createLocationProvider} from './location';
 import {createHttpTransport, network} from './network';
 import {permissions} from './permissions';
+import {photoPicker} from './photoPicker';
 import {createSqlExecutor} from './sqlExecutor';
 
 export function createNativeCapabilities(): DeviceCapabilities {
@@ -16,11 +19,14 @@ export function createNativeCapabilities(): DeviceCapabilities {
     clock,
     datePicker,
     deviceInfo: getDeviceInfo(),
+    fileStore,
     haptics,
     http: createHttpTransport(),
     keychain,
+    location: createLocationProvider(),
     network,
     permissions,
+    photoPicker,
     SheetTextInput: BottomSheetTextInput,
     sql: createSqlExecutor(),
   };

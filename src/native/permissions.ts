@@ -11,6 +11,7 @@ import {
 } from 'react-native-permissions';
 import type {PermissionName, Permissions} from '../capabilities/Permissions';
 
+const ANDROID_11_API_LEVEL = 30;
 const ANDROID_12_API_LEVEL = 31;
 
 /** Any one of the listed permissions is enough. */
@@ -19,10 +20,16 @@ const ANDROID_PERMISSIONS: Record<Exclude<PermissionName, 'notifications'>, Perm
   camera: [PERMISSIONS.ANDROID.CAMERA],
   // Android 12 ignores a request for fine location that does not include coarse location.
   location: [PERMISSIONS.ANDROID.ACCESS_FINE_LOCATION, PERMISSIONS.ANDROID.ACCESS_COARSE_LOCATION],
+  // Up to Android 10, the photo picker library opens neither the camera nor the gallery without it.
+  storage: [PERMISSIONS.ANDROID.WRITE_EXTERNAL_STORAGE],
 };
 
 function isGrantedAtInstall(name: PermissionName): boolean {
-  return name === 'bluetooth' && Number(Platform.Version) < ANDROID_12_API_LEVEL;
+  const apiLevel = Number(Platform.Version);
+  return (
+    (name === 'bluetooth' && apiLevel < ANDROID_12_API_LEVEL) ||
+    (name === 'storage' && apiLevel >= ANDROID_11_API_LEVEL)
+  );
 }
 
 export const permissions: Permissions = {

@@ -12,6 +12,7 @@ import {SignInScreen} from '../screens/Auth/SignInScreen';
 import {OffShiftMenuScreen} from '../screens/More/OffShiftMenuScreen';
 import {SettingsScreen} from '../screens/More/SettingsScreen';
 import {SyncStatusScreen} from '../screens/More/SyncStatusScreen';
+import {PhotoViewerScreen} from '../screens/Photos/PhotoViewerScreen';
 import {ShiftStartScreen} from '../screens/Shift/ShiftStartScreen';
 import {IssueTicketScreen} from '../screens/Tickets/IssueTicketScreen';
 import {TicketDetailScreen} from '../screens/Tickets/TicketDetailScreen';
@@ -41,6 +42,7 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="Home" component={HomeTabs} />
           <Stack.Screen name="IssueTicket" component={IssueTicketScreen} />
           <Stack.Screen name="OffShiftMenu" component={OffShiftMenuScreen} />
+          <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="ShiftStart" component={ShiftStartScreen} />
           <Stack.Screen name="SignIn" component={SignInScreen} />

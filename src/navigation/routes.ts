@@ -22,6 +22,7 @@ export type RootStackParams = {
   IssueTicket: {initialValues: Partial<TicketDraft>};
   /** More, before a shift has started. */
   OffShiftMenu: undefined;
+  PhotoViewer: {photoIds: string[]; initialIndex: number};
   Settings: undefined;
   ShiftStart: undefined;
   SignIn: undefined;

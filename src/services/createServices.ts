@@ -4,6 +4,7 @@ import {openDatabase} from '../database/openDatabase';
 import {createAuthService, type AuthService} from './auth/authService';
 import {loadSessionStore} from './auth/sessionStore';
 import {createEmitter, createObservable} from './observableValue';
+import {createPhotoService, type PhotoService} from './photos/photoService';
 import {createPlateCheckService, type PlateCheckService} from './plateCheck/plateCheckService';
 import {loadPreferenceService, type PreferenceService} from './preferences/preferenceService';
 import {loadReferenceService, type ReferenceService} from './reference/referenceService';
@@ -16,6 +17,7 @@ import {createTicketService, type TicketService} from './tickets/ticketService';
 
 export interface Services extends ServiceContext {
   authService: AuthService;
+  photoService: PhotoService;
   plateCheckService: PlateCheckService;
   preferenceService: PreferenceService;
   referenceService: ReferenceService;
@@ -55,6 +57,7 @@ export async function createServices(capabilities: DeviceCapabilities): Promise<
   const core = {...context, preferenceService, referenceService, shiftStore, syncService};
 
   const authService = createAuthService(core);
+  const photoService = createPhotoService(core);
   const plateCheckService = createPlateCheckService(core);
   const shiftService = createShiftService(core);
   const ticketService = createTicketService(core);
@@ -63,6 +66,7 @@ export async function createServices(capabilities: DeviceCapabilities): Promise<
   return {
     ...core,
     authService,
+    photoService,
     plateCheckService,
     shiftService,
     ticketService,

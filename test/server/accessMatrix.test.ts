@@ -34,6 +34,8 @@ const EXPECTED_ACCESS = {
     ]),
   ),
   'POST /plate-reads': 'OS',
+  'POST /photos': 'OS',
+  'GET /photos/{id}': 'OSB',
   'POST /shifts': 'OS',
   'POST /tickets': 'OS',
   'GET /tickets/{id}': 'OSB',

@@ -6,6 +6,7 @@ import {SESSIONS_SQL} from './migrations/004_sessions';
 import {ENTRY_SQL} from './migrations/005_entry';
 import {PATROL_SQL} from './migrations/006_patrol';
 import {PLATE_READS_SQL} from './migrations/007_plateReads';
+import {PHOTOS_SQL} from './migrations/008_photos';
 import type {Database} from './schema';
 
 function createMigration(statements: string): Migration {
@@ -25,6 +26,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '005_entry': createMigration(ENTRY_SQL),
   '006_patrol': createMigration(PATROL_SQL),
   '007_plateReads': createMigration(PLATE_READS_SQL),
+  '008_photos': createMigration(PHOTOS_SQL),
 };
 
 export async function migrateDatabase(database: Database): Promise<void> {

@@ -4,6 +4,7 @@ import type {AuthTables} from '../auth/tables';
 import type {EntryTables} from '../entry/tables';
 import type {FeedTables} from '../feeds/tables';
 import type {PatrolTables} from '../patrol/tables';
+import type {PhotoTables} from '../photos/tables';
 import type {PlateReadTables} from '../plateReads/tables';
 import type {ReferenceTables} from '../reference/tables';
 import type {TicketTables} from '../tickets/tables';
@@ -20,6 +21,7 @@ export interface Tables
     EntryTables,
     FeedTables,
     PatrolTables,
+    PhotoTables,
     PlateReadTables,
     ReferenceTables,
     TicketTables {}

@@ -15,7 +15,7 @@ import {coalesceCalls} from './coalesceCalls';
 import {startLiveUpdates} from './liveUpdates';
 import {createOutboxUploader} from './outboxUploader';
 import {getSyncPolicy, type SyncPolicy} from './syncPolicy';
-import {UPLOAD_QUEUES} from './uploadHandlers';
+import {UPLOAD_QUEUES, type UploadQueue} from './uploadHandlers';
 
 export interface SyncStatus extends SyncPolicy {
   isSocketConnected: boolean;
@@ -81,12 +81,18 @@ export function createSyncService(
     }
   });
 
-  const uploaders = UPLOAD_QUEUES.map(queue =>
-    createOutboxUploader(context, queue, {
+  const uploaders = UPLOAD_QUEUES.map(queue => ({
+    priority: queue.priority,
+    ...createOutboxUploader(context, queue, {
       canUpload: () => status.getValue().uploadBlocker === null,
       onRetryDue: () => runSync({retryFailures: false}),
     }),
-  );
+  }));
+
+  async function uploadQueues(priority: UploadQueue['priority']): Promise<void> {
+    const selectedUploaders = uploaders.filter(uploader => uploader.priority === priority);
+    await Promise.all(selectedUploaders.map(uploader => uploader.uploadDueRows()));
+  }
 
   async function runSync({retryFailures}: {retryFailures: boolean}): Promise<void> {
     try {
@@ -94,12 +100,13 @@ export function createSyncService(
         await resetFailures(database);
         changes.emitEvent(['outbox']);
       }
-      await Promise.all(uploaders.map(uploader => uploader.uploadDueRows()));
+      await uploadQueues('high');
+      await Promise.all([downloadChanges(), uploadQueues('low')]);
       updateStatus({outboxFailure: null});
     } catch (error) {
       updateStatus({outboxFailure: convertToFailure(error)});
+      await downloadChanges();
     }
-    await downloadChanges();
   }
 
   function runAutomaticSync(options: {retryFailures: boolean}): void {

@@ -1,10 +1,12 @@
 import {plateReadSchema} from '@curbmark/domain/plateRead';
 import {shiftSchema} from '@curbmark/domain/shift';
 import type {OutboxKind} from '../../database/outbox';
+import {uploadPhoto} from '../photos/photoUploads';
 import {uploadTicket, uploadVoidRequest} from '../tickets/ticketUploads';
 import {createRecordUploader, type UploadHandler} from './UploadHandler';
 
 export const UPLOAD_HANDLERS: Record<OutboxKind, UploadHandler> = {
+  photo: uploadPhoto,
   plateRead: createRecordUploader('/plate-reads', plateReadSchema),
   shift: createRecordUploader('/shifts', shiftSchema),
   ticket: uploadTicket,
@@ -15,10 +17,13 @@ export interface UploadQueue {
   kinds: OutboxKind[];
   /** How many requests are in flight at once. */
   concurrency: number;
+  /** A low-priority queue starts after the high-priority ones, and the download does not wait for it. */
+  priority: 'high' | 'low';
 }
 
 /** Queues upload independently, so a slow one never delays another. */
 export const UPLOAD_QUEUES: UploadQueue[] = [
-  {kinds: ['shift', 'ticket', 'voidRequest'], concurrency: 4},
-  {kinds: ['plateRead'], concurrency: 2},
+  {kinds: ['shift', 'ticket', 'voidRequest'], concurrency: 4, priority: 'high'},
+  {kinds: ['photo'], concurrency: 2, priority: 'low'},
+  {kinds: ['plateRead'], concurrency: 2, priority: 'low'},
 ];

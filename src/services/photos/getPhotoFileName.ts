@@ -1,0 +1,3 @@
+export function getPhotoFileName(photoId: string): string {
+  return `${photoId}.jpg`;
+}
