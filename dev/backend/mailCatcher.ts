@@ -21,7 +21,7 @@ export interface MailCatcher {
 
 export async function startMailCatcher(): Promise<MailCatcher> {
   const messages: CaughtMail[] = [];
-  const events = new EventEmitter();
+  const events = new EventEmitter().setMaxListeners(0);
 
   async function storeMessage(source: string): Promise<void> {
     const mail = await PostalMime.parse(source);

@@ -1,0 +1,3 @@
+import {defineTimeZoneTests} from '../../test/support/timeZoneTests';
+
+defineTimeZoneTests();
