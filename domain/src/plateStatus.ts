@@ -39,28 +39,67 @@ export function getSessionEnd(session: ParkingSession): string {
   return session.endAt ?? addDuration(session.startAt, RUNNING_SESSION_LIMIT_MS);
 }
 
+/** An expired record still gives the verdict Expired. An obsolete one counts as none. */
+export type Phase = 'upcoming' | 'active' | 'expired' | 'obsolete';
+
+export function getSessionPhase(session: ParkingSession, now: Date): Phase {
+  const elapsedSinceEndMs = now.getTime() - Date.parse(getSessionEnd(session));
+  if (session.cancelled || elapsedSinceEndMs > EXPIRED_SESSION_WINDOW_MS) {
+    return 'obsolete';
+  }
+  if (now.getTime() < Date.parse(session.startAt)) {
+    return 'upcoming';
+  }
+  return elapsedSinceEndMs < 0 ? 'active' : 'expired';
+}
+
+/** `today` is the date in the operator's time zone. */
+export function getPermitPhase({validFrom, validTo}: Permit, today: string): Phase {
+  if (today < validFrom) {
+    return 'upcoming';
+  }
+  if (today <= validTo) {
+    return 'active';
+  }
+  return addCalendarDays(today, -EXPIRED_PERMIT_WINDOW_DAYS) <= validTo ? 'expired' : 'obsolete';
+}
+
 /** `sessions` and `permits` must already match the vehicle. */
 export function evaluatePlateStatus(input: PlateStatusInput): PlateStatus {
-  const now = input.now.toISOString();
-  const today = getLocalDate(now, input.timeZone);
-  const [session] = input.sessions
-    .filter(({cancelled, startAt}) => !cancelled && startAt <= now)
-    .sort((a, b) => Date.parse(getSessionEnd(b)) - Date.parse(getSessionEnd(a)));
-  const [permit] = input.permits
-    .filter(({zoneIds, validFrom}) => zoneIds.includes(input.zoneId) && validFrom <= today)
+  const {zoneId, now} = input;
+  const sessions = [...input.sessions].sort(
+    (a, b) => Date.parse(getSessionEnd(b)) - Date.parse(getSessionEnd(a)),
+  );
+  const activeSessions = sessions.filter(session => getSessionPhase(session, now) === 'active');
+  const permits = input.permits
+    .filter(permit => permit.zoneIds.includes(zoneId))
     .sort((a, b) => Date.parse(b.validTo) - Date.parse(a.validTo));
 
-  if (session && now < getSessionEnd(session)) {
-    return {verdict: 'legal', basis: 'session', session};
+  function findPermit(phase: Phase): Permit | undefined {
+    return permits.find(
+      permit => getPermitPhase(permit, getLocalDate(now, input.timeZone)) === phase,
+    );
   }
-  if (permit && today <= permit.validTo) {
-    return {verdict: 'legal', basis: 'permit', permit};
+
+  // A session in another zone is the basis only when nothing covers this zone.
+  const activePermit = findPermit('active');
+  const activeSession =
+    activeSessions.find(session => session.zoneId === zoneId) ??
+    (activePermit ? undefined : activeSessions[0]);
+  if (activeSession) {
+    return {verdict: 'legal', basis: 'session', session: activeSession};
   }
-  if (session && addDuration(now, -EXPIRED_SESSION_WINDOW_MS) <= getSessionEnd(session)) {
-    return {verdict: 'expired', basis: 'session', session};
+  if (activePermit) {
+    return {verdict: 'legal', basis: 'permit', permit: activePermit};
   }
-  if (permit && addCalendarDays(today, -EXPIRED_PERMIT_WINDOW_DAYS) <= permit.validTo) {
-    return {verdict: 'expired', basis: 'permit', permit};
+
+  const expiredSession = sessions.find(session => getSessionPhase(session, now) === 'expired');
+  if (expiredSession) {
+    return {verdict: 'expired', basis: 'session', session: expiredSession};
+  }
+  const expiredPermit = findPermit('expired');
+  if (expiredPermit) {
+    return {verdict: 'expired', basis: 'permit', permit: expiredPermit};
   }
   return {verdict: 'unpaid', basis: 'none'};
 }

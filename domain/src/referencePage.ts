@@ -3,7 +3,7 @@ import {chalkMarkSchema} from './chalk';
 import {eventSchema, passSchema} from './event';
 import {idSchema, instantSchema} from './fields';
 import {PATROL_ROLES, type Role} from './officer';
-import {parkingSessionSchema} from './parkingSession';
+import {parkingSessionSchema, staleFeedSchema} from './parkingSession';
 import {EXPIRED_SESSION_WINDOW_MS, RUNNING_SESSION_LIMIT_MS} from './plateStatus';
 import {
   permitSchema,
@@ -40,6 +40,8 @@ export const referencePageSchema = referenceListsSchema.extend({
   resetRequired: z.boolean(),
   serverTime: instantSchema,
   settings: settingsSchema,
+  /** As of `serverTime`. Every page repeats the whole list. */
+  staleFeeds: z.array(staleFeedSchema),
   deletedRecords: z.array(z.object({resource: z.enum(REFERENCE_RESOURCE_NAMES), id: idSchema})),
 });
 export type ReferencePage = z.infer<typeof referencePageSchema>;

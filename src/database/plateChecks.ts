@@ -22,6 +22,15 @@ export async function insertPlateCheck(database: Database, check: PlateCheckReco
     .execute();
 }
 
+export async function updatePlateCheck(database: Database, check: PlateCheckRecord): Promise<void> {
+  const {verdict, isScofflaw, shiftId, plate, state, checkedAt} = check;
+  await database
+    .updateTable('plateChecks')
+    .set({verdict, isScofflaw: Number(isScofflaw)})
+    .where(eb => eb.and({shiftId, plate, state, checkedAt}))
+    .execute();
+}
+
 /** Returns the latest check of each vehicle, newest first. */
 export async function listRecentPlateChecks(
   database: Database,

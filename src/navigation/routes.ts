@@ -19,7 +19,8 @@ export type RootStackParams = {
     /** Required for passes. */
     eventId?: string;
   };
-  IssueTicket: {initialValues: Partial<TicketDraft>};
+  /** `legalVehicle` is one that the officer saw as Legal and chose to ticket, so Save does not ask. */
+  IssueTicket: {initialValues: Partial<TicketDraft>; legalVehicle?: Vehicle};
   /** More, before a shift has started. */
   OffShiftMenu: undefined;
   PhotoViewer: {photoIds: string[]; initialIndex: number};

@@ -2,6 +2,7 @@ import type {Role} from '@curbmark/domain/officer';
 import {REFERENCE_RESOURCES} from '@curbmark/domain/reference';
 import {getVisibleLists, type ReferencePage} from '@curbmark/domain/referencePage';
 import type {Database} from '../database/schema';
+import {listStaleFeeds} from '../feeds/staleFeeds';
 import {getSettings} from '../settings/queries';
 import {
   findPageEndVersion,
@@ -61,6 +62,7 @@ async function readSnapshot(
     resetRequired: Boolean(since) && !usableCursor,
     serverTime: now.toISOString(),
     settings: await getSettings(snapshot),
+    staleFeeds: visibleLists.includes('sessions') ? await listStaleFeeds(snapshot, now) : [],
     violationCodes: await listRows('violationCodes'),
     zones: await listRows('zones'),
     permits: await listRows('permits'),

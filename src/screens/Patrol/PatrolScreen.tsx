@@ -23,18 +23,30 @@ export function PatrolScreen({navigation, route}: TabProps<'Patrol'>): ReactElem
   const emptyVehicle = {plate: '', state: useAppSelector(selectSettings)?.defaultState ?? ''};
   const form = useSchemaForm(vehicleSchema, emptyVehicle);
   const [lastCheck, setLastCheck] = useState<PlateCheckRecord | null>(null);
+  const [spaceNumber, setSpaceNumber] = useState<string | null>(null);
 
   // A result disappears as soon as the fields name another vehicle.
   const vehicle = {plate: normalizePlate(form.watch('plate')), state: form.watch('state')};
   const check =
     lastCheck?.plate === vehicle.plate && lastCheck.state === vehicle.state ? lastCheck : null;
 
-  const [checkVehicle] = useAsyncAction(async ({plate, state}: Vehicle) => {
-    form.reset({plate, state});
-    const newCheck = await plateCheckService.checkPlate({plate, state});
+  function showCheck(newCheck: PlateCheckRecord): void {
     capabilities.haptics.triggerHaptic(newCheck.verdict === 'legal' ? 'success' : 'warning');
     setLastCheck(newCheck);
+  }
+
+  const [checkVehicle] = useAsyncAction(async ({plate, state}: Vehicle) => {
+    form.reset({plate, state});
+    showCheck(await plateCheckService.checkPlate({plate, state}));
+    setSpaceNumber(null);
   });
+
+  const [storeRevisedCheck] = useAsyncAction(plateCheckService.reviseCheck);
+
+  function reviseCheck(revisedCheck: PlateCheckRecord): void {
+    showCheck(revisedCheck);
+    storeRevisedCheck(revisedCheck);
+  }
 
   function clearCheck(): void {
     form.reset(emptyVehicle);
@@ -64,7 +76,11 @@ export function PatrolScreen({navigation, route}: TabProps<'Patrol'>): ReactElem
               {
                 label: t('tickets.issueTicket'),
                 variant: check.verdict === 'legal' ? 'secondary' : 'primary',
-                onPress: () => navigation.navigate('IssueTicket', {initialValues: vehicle}),
+                onPress: () =>
+                  navigation.navigate('IssueTicket', {
+                    initialValues: {...vehicle, spaceNumber},
+                    legalVehicle: check.verdict === 'legal' ? vehicle : undefined,
+                  }),
               },
             ]
           : []
@@ -76,7 +92,13 @@ export function PatrolScreen({navigation, route}: TabProps<'Patrol'>): ReactElem
         onClear={clearCheck}
       />
       {check ? (
-        <PlateResult vehicle={vehicle} />
+        <PlateResult
+          key={check.checkedAt}
+          check={check}
+          spaceNumber={spaceNumber}
+          onSpaceNumberChange={setSpaceNumber}
+          onCheckChange={reviseCheck}
+        />
       ) : (
         <>
           <ShiftSummary />

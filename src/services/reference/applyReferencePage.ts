@@ -1,4 +1,5 @@
 import type {Role} from '@curbmark/domain/officer';
+import type {StaleFeed} from '@curbmark/domain/parkingSession';
 import {REFERENCE_RESOURCES} from '@curbmark/domain/reference';
 import {
   getVisibleLists,
@@ -26,6 +27,7 @@ export interface DownloadState {
   /** The server's time on the last page with `hasMore: false`. While null, the lists are incomplete. */
   cachedAt: string | null;
   settings: Settings | null;
+  staleFeeds: StaleFeed[];
 }
 
 export const INITIAL_DOWNLOAD_STATE: DownloadState = {
@@ -36,6 +38,7 @@ export const INITIAL_DOWNLOAD_STATE: DownloadState = {
   receivedRowCount: 0,
   cachedAt: null,
   settings: null,
+  staleFeeds: [],
 };
 
 export const storedDownloadState = defineStoredValue('download', INITIAL_DOWNLOAD_STATE);
@@ -112,7 +115,8 @@ export async function applyReferencePage(
   const progress = page.hasMore
     ? {receivedRowCount}
     : {receivedRowCount: 0, isFullDownloadPending: false, cachedAt: page.serverTime};
-  const state = {...previous, ...progress, cursor: page.cursor, settings: page.settings};
+  const {cursor, settings, staleFeeds} = page;
+  const state = {...previous, ...progress, cursor, settings, staleFeeds};
   await storedDownloadState.writeValue(transaction, state);
   return {state, changedLists};
 }

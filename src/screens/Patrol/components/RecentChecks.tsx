@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../../components/EmptyState';
 import {ListRow} from '../../../components/ListRow';
+import {VERDICT_ICONS} from '../../../components/plateCheck/verdictIcons';
 import {PlateText} from '../../../components/PlateText';
 import {QueryView} from '../../../components/QueryView';
 import {RowGroup} from '../../../components/RowGroup';
@@ -10,7 +11,6 @@ import {useFormatter} from '../../../context/LocaleContext';
 import type {PlateCheckRecord} from '../../../database/plateChecks';
 import {useShift} from '../../../hooks/useShift';
 import {useListRecentChecksQuery} from '../../../redux/endpoints/plateCheckEndpoints';
-import {VERDICT_ICONS} from './VerdictCard';
 
 export function RecentChecks({onSelect}: {onSelect(vehicle: Vehicle): void}): ReactElement {
   const {t} = useTranslation();

@@ -1,0 +1,16 @@
+import type {StaleFeed} from '@curbmark/domain/parkingSession';
+import {sql, type RawBuilder} from 'kysely';
+import type {Database} from '../database/schema';
+
+export function selectStaleFeeds(now: Date): RawBuilder<StaleFeed> {
+  return sql`
+    select name, coalesce(last_request_at, created_at) as last_active_at
+    from api_keys
+    where scope = 'feed' and revoked_at is null
+      and coalesce(last_request_at, created_at) + stale_after_min * interval '1 minute' < ${now}
+    order by name`;
+}
+
+export async function listStaleFeeds(database: Database, now: Date): Promise<StaleFeed[]> {
+  return (await selectStaleFeeds(now).execute(database)).rows;
+}

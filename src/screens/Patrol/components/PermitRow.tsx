@@ -1,0 +1,40 @@
+import {getPermitPhase} from '@curbmark/domain/plateStatus';
+import type {Permit} from '@curbmark/domain/reference';
+import {getLocalDate} from '@curbmark/domain/time';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ListRow} from '../../../components/ListRow';
+import {usePlateCheckText} from '../../../components/plateCheck/usePlateCheckText';
+import {StatusPill} from '../../../components/StatusPill';
+import {useFormatter} from '../../../context/LocaleContext';
+import {useShift} from '../../../hooks/useShift';
+import {useTimeZone} from '../../../hooks/useTimeZone';
+import {joinParts} from '../../../i18n/joinParts';
+import {PHASE_TONES} from './phaseTones';
+
+export function PermitRow({permit, now}: {permit: Permit; now: Date}): ReactElement {
+  const {t} = useTranslation();
+  const {formatDate} = useFormatter();
+  const {getPermitName, getZoneName} = usePlateCheckText(now);
+  const {currentZone} = useShift();
+  const phase = getPermitPhase(permit, getLocalDate(now, useTimeZone()));
+  const isForOtherZone = phase === 'active' && !permit.zoneIds.includes(currentZone.id);
+  const tone = isForOtherZone ? 'neutral' : PHASE_TONES[phase];
+  const label = isForOtherZone ? t('patrol.permit.otherZone') : t(`patrol.phases.${phase}`);
+
+  return (
+    <ListRow
+      icon="card-account-details"
+      tone={tone}
+      title={getPermitName(permit)}
+      subtitle={joinParts([
+        joinParts(permit.zoneIds.map(getZoneName), ', '),
+        phase === 'upcoming' && t('patrol.permit.from', {date: formatDate(permit.validFrom)}),
+        phase !== 'upcoming' &&
+          !isForOtherZone &&
+          t('patrol.permit.through', {date: formatDate(permit.validTo)}),
+      ])}
+      trailing={<StatusPill label={label} tone={tone} />}
+    />
+  );
+}

@@ -1,0 +1,43 @@
+import type {PlateRecords} from '@curbmark/domain/plateRecords';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {AppText} from '../../../components/AppText';
+import {RowGroup} from '../../../components/RowGroup';
+import {joinParts} from '../../../i18n/joinParts';
+import {PermitRow} from './PermitRow';
+import {PriorTicketsRow} from './PriorTicketsRow';
+import {SessionRow} from './SessionRow';
+
+interface Props {
+  records: PlateRecords;
+  now: Date;
+}
+
+/** One row per record, then a line that names the records that the vehicle does not have. */
+export function VehicleRecords({records, now}: Props): ReactElement {
+  const {t} = useTranslation();
+  const {sessions, permits, scofflawEntry, chalkMarks} = records;
+  const tickets = records.tickets.filter(ticket => ticket.status === 'issued');
+
+  const rows = [
+    ...sessions.map(session => <SessionRow key={session.id} session={session} now={now} />),
+    ...permits.map(permit => <PermitRow key={permit.id} permit={permit} now={now} />),
+    ...(tickets.length > 0 ? [<PriorTicketsRow key="tickets" tickets={tickets} />] : []),
+  ];
+  const absentRecords = joinParts([
+    !scofflawEntry && t('patrol.noScofflawRecord'),
+    chalkMarks.length === 0 && t('patrol.noChalkMark'),
+    tickets.length === 0 && t('patrol.noPriorTickets'),
+  ]);
+
+  return (
+    <>
+      {rows.length > 0 && <RowGroup>{rows}</RowGroup>}
+      {absentRecords !== '' && (
+        <AppText variant="caption" color="textMuted" isCentered>
+          {absentRecords}
+        </AppText>
+      )}
+    </>
+  );
+}
