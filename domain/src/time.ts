@@ -1,4 +1,4 @@
-import {TZDate} from '@date-fns/tz';
+import {TZDate, tzOffset} from '@date-fns/tz';
 
 export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
@@ -10,9 +10,15 @@ export function addDuration(instant: Date | string, durationMs: number): string 
   return new Date(new Date(instant).getTime() + durationMs).toISOString();
 }
 
+/** Returns the date and time (YYYY-MM-DD HH:mm:ss) of `instant` in `timeZone`. */
+export function getLocalDateTime(instant: Date | string, timeZone: string): string {
+  const offsetMs = tzOffset(timeZone, new Date(instant)) * MINUTE_MS;
+  return addDuration(instant, offsetMs).slice(0, 19).replace('T', ' ');
+}
+
 /** Returns the calendar date (YYYY-MM-DD) of `instant` in `timeZone`. */
 export function getLocalDate(instant: Date | string, timeZone: string): string {
-  return new TZDate(new Date(instant), timeZone).toISOString().slice(0, 10);
+  return getLocalDateTime(instant, timeZone).slice(0, 10);
 }
 
 export function addCalendarDays(date: string, dayCount: number): string {

@@ -9,6 +9,7 @@ import {
 import {registerApiKeyRoutes} from './apiKeys/routes';
 import {registerAccessControl} from './auth/accessControl';
 import {registerAuthRoutes} from './auth/routes';
+import {registerBackOfficeRoutes} from './backOffice/routes';
 import type {Server, ServerDependencies} from './dependencies';
 import {registerConnectionDrain} from './http/drain';
 import {registerErrorHandlers} from './http/errors';
@@ -17,9 +18,11 @@ import {createLoggerOptions} from './http/logging';
 import {registerOpenApi} from './http/openApi';
 import {registerOfficerRoutes} from './officers/routes';
 import {registerPhotoRoutes} from './photos/routes';
+import {registerPaymentRoutes} from './payments/routes';
 import {registerPlateReadRoutes} from './plateReads/routes';
 import {registerChangeSocket} from './reference/changeSocket';
 import {registerReferenceRoutes} from './reference/routes';
+import {registerReviewRoutes} from './review/routes';
 import {registerSettingsRoutes} from './settings/routes';
 import {registerShiftRoutes} from './shifts/routes';
 import {registerTicketRoutes} from './tickets/routes';
@@ -42,12 +45,15 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
 
   registerApiKeyRoutes(server, dependencies);
   registerAuthRoutes(server, dependencies);
+  registerBackOfficeRoutes(server, dependencies);
   registerChangeSocket(server, dependencies);
   registerHealthRoute(server, dependencies);
   registerOfficerRoutes(server, dependencies);
   registerPhotoRoutes(server, dependencies);
+  registerPaymentRoutes(server, dependencies);
   registerPlateReadRoutes(server, dependencies);
   registerReferenceRoutes(server, dependencies);
+  registerReviewRoutes(server, dependencies);
   registerSettingsRoutes(server, dependencies);
   registerShiftRoutes(server, dependencies);
   registerTicketRoutes(server, dependencies);

@@ -41,6 +41,14 @@ const EXPECTED_ACCESS = {
   'GET /tickets/{id}': 'OSB',
   'POST /tickets/{id}/void': 'SB',
   'POST /tickets/{id}/void-request': 'O',
+  'GET /tickets': 'OSB',
+  'GET /tickets/summary': 'SB',
+  'POST /tickets/{id}/uphold': 'SB',
+  'POST /tickets/{id}/payments': 'SB',
+  'POST /tickets/{id}/payments/{paymentId}/reverse': 'SB',
+  'GET /reports': 'SB',
+  'GET /back-office/changes': 'SB',
+  'GET /exports/tickets.csv': 'SB',
 };
 
 it('lists every route of the server', async () => {

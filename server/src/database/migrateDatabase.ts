@@ -7,6 +7,7 @@ import {ENTRY_SQL} from './migrations/005_entry';
 import {PATROL_SQL} from './migrations/006_patrol';
 import {PLATE_READS_SQL} from './migrations/007_plateReads';
 import {PHOTOS_SQL} from './migrations/008_photos';
+import {TICKET_TOTALS_SQL} from './migrations/009_ticketTotals';
 import type {Database} from './schema';
 
 function createMigration(statements: string): Migration {
@@ -27,6 +28,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '006_patrol': createMigration(PATROL_SQL),
   '007_plateReads': createMigration(PLATE_READS_SQL),
   '008_photos': createMigration(PHOTOS_SQL),
+  '009_ticketTotals': createMigration(TICKET_TOTALS_SQL),
 };
 
 export async function migrateDatabase(database: Database): Promise<void> {

@@ -3,10 +3,10 @@ import {sql, type RawBuilder} from 'kysely';
 import type {Database} from '../database/schema';
 import type {Cursor} from './cursor';
 
-export type VersionedTable = ReferenceListName | 'tombstones';
+export type VersionedTable = ReferenceListName | 'payments' | 'tombstones';
 
 export interface ChangeQuery {
-  cursor: Cursor;
+  cursor: Pick<Cursor, 'version' | 'baseVersion'>;
   now: Date;
 }
 

@@ -12,6 +12,7 @@ import {authorizeUpload} from '../auth/authorizeUpload';
 import type {Principal} from '../auth/principals';
 import {runReferenceTransaction} from '../database/referenceTransaction';
 import type {Server, ServerDependencies} from '../dependencies';
+import {createAttribution} from './attribution';
 import {getTicket} from './queries';
 import {storeTicket} from './storeTicket';
 import {requestVoid, voidTicket, type TicketAction} from './voidTicket';
@@ -22,18 +23,9 @@ interface TicketActionRequest {
   principal: Principal;
 }
 
-function createTicketAction(
-  {params, body, principal}: TicketActionRequest,
-  now: Date,
-): TicketAction {
-  return {
-    id: body.id ?? randomUUID(),
-    ticketId: params.id,
-    reason: body.reason,
-    actorId: principal.id,
-    actorName: principal.name,
-    createdAt: now.toISOString(),
-  };
+function createTicketAction(request: TicketActionRequest, now: Date): TicketAction {
+  const {id = randomUUID(), reason} = request.body;
+  return {id, reason, ...createAttribution(request, now)};
 }
 
 export function registerTicketRoutes(server: Server, dependencies: ServerDependencies): void {

@@ -1,8 +1,10 @@
+import {calculateDueDate} from '@curbmark/domain/payment';
 import type {StoredTicket, Ticket} from '@curbmark/domain/ticket';
 import type {UploadMetadata} from '../auth/authorizeUpload';
 import type {UserPrincipal} from '../auth/principals';
 import {runReferenceTransaction} from '../database/referenceTransaction';
 import type {Database} from '../database/schema';
+import {getSettings} from '../settings/queries';
 import {addHistoryEntry, getTicket} from './queries';
 import {requestVoid, voidTicket, type TicketAction} from './voidTicket';
 
@@ -35,9 +37,11 @@ async function insertTicket(transaction: Database, upload: TicketUpload): Promis
     .where('number', '=', upload.number)
     .limit(1)
     .executeTakeFirst();
+  const dueDate =
+    upload.dueDate ?? calculateDueDate(upload.issuedAt, await getSettings(transaction));
   await transaction
     .insertInto('tickets')
-    .values({...upload, reviewFlags: ticketWithSameNumber ? ['duplicateNumber'] : []})
+    .values({...upload, dueDate, reviewFlags: ticketWithSameNumber ? ['duplicateNumber'] : []})
     .execute();
   if (upload.status === 'voided') {
     const action = await createUploadedVoid(transaction, upload);

@@ -1,3 +1,4 @@
+import type {Payment} from '@curbmark/domain/payment';
 import type {Shift} from '@curbmark/domain/shift';
 import type {ReviewFlag, Ticket} from '@curbmark/domain/ticket';
 import type {Generated, GeneratedAlways} from 'kysely';
@@ -14,8 +15,10 @@ interface TicketTable extends Ticket, UploadMetadata, Versioned {
 export interface TicketHistoryEntry {
   id: string;
   ticketId: string;
-  action: 'voidRequested' | 'voided';
+  action: 'voidRequested' | 'voided' | 'upheld';
   reason: string | null;
+  /** The flags that an uphold removed. */
+  clearedFlags?: ReviewFlag[];
   /** An officer or an API key. */
   actorId: string;
   actorName: string;
@@ -23,7 +26,9 @@ export interface TicketHistoryEntry {
 }
 
 export interface TicketTables {
+  payments: Payment & Versioned;
   shifts: Shift & UploadMetadata;
   tickets: TicketTable;
-  ticketHistory: TicketHistoryEntry;
+  ticketHistory: Omit<TicketHistoryEntry, 'clearedFlags'> & {clearedFlags: Generated<ReviewFlag[]>};
+  zoneNames: {id: string; name: string};
 }

@@ -1,3 +1,4 @@
+import {calculateDueDate} from '@curbmark/domain/payment';
 import {
   formatTicketNumber,
   storedTicketSchema,
@@ -6,7 +7,6 @@ import {
   type Ticket,
   type TicketDraft,
 } from '@curbmark/domain/ticket';
-import {addCalendarDays, getLocalDate} from '@curbmark/domain/time';
 import {defineStoredValue} from '../../database/appState';
 import {
   findLocalTicket,
@@ -65,7 +65,7 @@ export function createTicketService(core: CoreServices): TicketService {
       violationCode: violation.code,
       violationDescription: violation.description,
       fineAmount: violation.fineAmount,
-      dueDate: addCalendarDays(getLocalDate(now, settings.timeZone), settings.paymentDueDays),
+      dueDate: calculateDueDate(now, settings),
       zoneId: shift.currentZone.id,
       officerId: officer.id,
       shiftId: shift.id,

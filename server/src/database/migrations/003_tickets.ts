@@ -54,9 +54,15 @@ create table tickets (
   uploaded_by_id uuid not null references officers,
   received_at timestamptz not null
 );
-create index on tickets (number);
-create index on tickets (plate, state);
+-- text_pattern_ops serves prefix searches under any collation.
+create index on tickets (number text_pattern_ops);
+create index on tickets (plate text_pattern_ops, state);
 create index on tickets (issued_at, id);
+create index on tickets (officer_id, issued_at);
+create index on tickets (zone_id, issued_at);
+create index on tickets (issued_at) where review_flags <> '{}';
+create index on tickets (issued_at) where status = 'voided';
+create index on tickets (issued_at, due_date) where balance > 0;
 call enable_versioning('tickets');
 
 create table ticket_history (
@@ -64,9 +70,45 @@ create table ticket_history (
   ticket_id uuid not null references tickets,
   action text not null,
   reason text,
+  cleared_flags text[] not null default '{}',
   actor_id uuid not null,
   actor_name text not null,
   created_at timestamptz not null
 );
 create index on ticket_history (ticket_id);
+
+create table payments (
+  id uuid primary key,
+  ticket_id uuid not null references tickets,
+  amount numeric(8, 2) not null,
+  method text not null,
+  paid_at timestamptz not null,
+  note text,
+  reversed_payment_id uuid unique references payments,
+  actor_id uuid not null,
+  actor_name text not null,
+  created_at timestamptz not null,
+  check ((amount < 0) = (reversed_payment_id is not null))
+);
+create index on payments (ticket_id);
+call enable_versioning('payments');
+
+create function reject_payment_change() returns trigger language plpgsql as $$
+begin
+  raise 'payments is append-only; insert a reversal instead of running %', tg_op;
+end $$;
+create trigger append_only before update or delete on payments
+  for each statement execute function reject_payment_change();
+
+-- The last name of every zone, kept for the tickets of zones that have been deleted.
+create table zone_names (id uuid primary key, name text not null);
+
+create function save_zone_name() returns trigger language plpgsql as $$
+begin
+  insert into zone_names values (new.id, new.name)
+    on conflict (id) do update set name = excluded.name;
+  return null;
+end $$;
+create trigger save_name after insert or update of name on zones
+  for each row execute function save_zone_name();
 `;
