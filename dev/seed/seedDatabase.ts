@@ -1,4 +1,5 @@
 import type {Backend} from '../backend/startBackend';
+import {seedChalkMarks} from './seedChalkMarks';
 import {seedVehicles} from './seedVehicles';
 import {TEST_LOGINS} from './testLogins';
 import {SETTINGS, VIOLATION_CODES, ZONES} from './town';
@@ -15,4 +16,5 @@ export async function seedOperator({database}: Backend): Promise<void> {
 export async function seedDatabase(backend: Backend): Promise<void> {
   await seedOperator(backend);
   await seedVehicles(backend);
+  await seedChalkMarks(backend);
 }

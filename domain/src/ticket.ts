@@ -88,6 +88,7 @@ export const ticketSummarySchema = storedTicketSchema.pick({
   fineAmount: true,
   zoneId: true,
   locationText: true,
+  chalkMarkId: true,
   officerId: true,
   issuedAt: true,
   status: true,

@@ -17,6 +17,7 @@ import {registerHealthRoute} from './http/health';
 import {createLoggerOptions} from './http/logging';
 import {registerOpenApi} from './http/openApi';
 import {registerOfficerRoutes} from './officers/routes';
+import {registerChalkRoutes} from './patrol/chalkRoutes';
 import {registerPhotoRoutes} from './photos/routes';
 import {registerPaymentRoutes} from './payments/routes';
 import {registerPlateReadRoutes} from './plateReads/routes';
@@ -46,6 +47,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
   registerApiKeyRoutes(server, dependencies);
   registerAuthRoutes(server, dependencies);
   registerBackOfficeRoutes(server, dependencies);
+  registerChalkRoutes(server, dependencies);
   registerChangeSocket(server, dependencies);
   registerHealthRoute(server, dependencies);
   registerOfficerRoutes(server, dependencies);

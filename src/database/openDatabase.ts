@@ -1,12 +1,13 @@
 import {Kysely, sql} from 'kysely';
 import type {SqlExecutor} from '../capabilities/SqlExecutor';
 import {createDialect} from './dialect';
+import {CHALK_STATEMENTS} from './migrations/chalk';
 import {CORE_STATEMENTS} from './migrations/core';
 import {REFERENCE_STATEMENTS} from './migrations/reference';
 import type {Database} from './schema';
 
 /** `user_version` counts the applied entries. A released entry never changes; append a new one. */
-const MIGRATIONS = [CORE_STATEMENTS, REFERENCE_STATEMENTS];
+const MIGRATIONS = [CORE_STATEMENTS, REFERENCE_STATEMENTS, CHALK_STATEMENTS];
 
 async function migrateDatabase(transaction: Database): Promise<void> {
   const {rows} = await sql<{user_version: number}>`pragma user_version`.execute(transaction);

@@ -1,7 +1,7 @@
 import {sql, type Generated, type Selectable} from 'kysely';
 import type {Database} from './schema';
 
-export type OutboxKind = 'photo' | 'plateRead' | 'shift' | 'ticket' | 'voidRequest';
+export type OutboxKind = 'chalkMark' | 'photo' | 'plateRead' | 'shift' | 'ticket' | 'voidRequest';
 
 export type SyncState = 'pending' | 'synced' | 'error';
 

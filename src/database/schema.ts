@@ -1,5 +1,6 @@
 import type {Kysely} from 'kysely';
 import type {AppStateTable} from './appState';
+import type {LocalChalkMarkTable} from './chalkMarks';
 import type {LocalTicketTable} from './localTickets';
 import type {OutboxTable} from './outbox';
 import type {PlateCheckTable} from './plateChecks';
@@ -8,6 +9,7 @@ import type {ShiftTable} from './shifts';
 
 export interface Tables extends ReferenceTables {
   appState: AppStateTable;
+  localChalkMarks: LocalChalkMarkTable;
   localTickets: LocalTicketTable;
   outbox: OutboxTable;
   plateChecks: PlateCheckTable;

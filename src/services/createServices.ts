@@ -3,6 +3,7 @@ import type {DeviceCapabilities} from '../capabilities/DeviceCapabilities';
 import {openDatabase} from '../database/openDatabase';
 import {createAuthService, type AuthService} from './auth/authService';
 import {loadSessionStore} from './auth/sessionStore';
+import {createChalkService, type ChalkService} from './chalk/chalkService';
 import {createEmitter, createObservable} from './observableValue';
 import {createPhotoService, type PhotoService} from './photos/photoService';
 import {createPlateCheckService, type PlateCheckService} from './plateCheck/plateCheckService';
@@ -17,6 +18,7 @@ import {createTicketService, type TicketService} from './tickets/ticketService';
 
 export interface Services extends ServiceContext {
   authService: AuthService;
+  chalkService: ChalkService;
   photoService: PhotoService;
   plateCheckService: PlateCheckService;
   preferenceService: PreferenceService;
@@ -57,6 +59,7 @@ export async function createServices(capabilities: DeviceCapabilities): Promise<
   const core = {...context, preferenceService, referenceService, shiftStore, syncService};
 
   const authService = createAuthService(core);
+  const chalkService = createChalkService(core);
   const photoService = createPhotoService(core);
   const plateCheckService = createPlateCheckService(core);
   const shiftService = createShiftService(core);
@@ -66,6 +69,7 @@ export async function createServices(capabilities: DeviceCapabilities): Promise<
   return {
     ...core,
     authService,
+    chalkService,
     photoService,
     plateCheckService,
     shiftService,

@@ -36,6 +36,7 @@ const EXPECTED_ACCESS = {
   'POST /plate-reads': 'OS',
   'POST /photos': 'OS',
   'GET /photos/{id}': 'OSB',
+  'POST /chalks': 'OS',
   'POST /shifts': 'OS',
   'POST /tickets': 'OS',
   'GET /tickets/{id}': 'OSB',

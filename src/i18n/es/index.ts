@@ -1,6 +1,7 @@
 export {default as admin} from './admin.json';
 export {default as auth} from './auth.json';
 export {default as camera} from './camera.json';
+export {default as chalk} from './chalk.json';
 export {default as common} from './common.json';
 export {default as errors} from './errors.json';
 export {default as evidence} from './evidence.json';

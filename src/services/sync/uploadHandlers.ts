@@ -1,3 +1,4 @@
+import {chalkMarkSchema} from '@curbmark/domain/chalk';
 import {plateReadSchema} from '@curbmark/domain/plateRead';
 import {shiftSchema} from '@curbmark/domain/shift';
 import type {OutboxKind} from '../../database/outbox';
@@ -6,6 +7,7 @@ import {uploadTicket, uploadVoidRequest} from '../tickets/ticketUploads';
 import {createRecordUploader, type UploadHandler} from './UploadHandler';
 
 export const UPLOAD_HANDLERS: Record<OutboxKind, UploadHandler> = {
+  chalkMark: createRecordUploader('/chalks', chalkMarkSchema),
   photo: uploadPhoto,
   plateRead: createRecordUploader('/plate-reads', plateReadSchema),
   shift: createRecordUploader('/shifts', shiftSchema),
@@ -23,7 +25,7 @@ export interface UploadQueue {
 
 /** Queues upload independently, so a slow one never delays another. */
 export const UPLOAD_QUEUES: UploadQueue[] = [
-  {kinds: ['shift', 'ticket', 'voidRequest'], concurrency: 4, priority: 'high'},
+  {kinds: ['shift', 'ticket', 'voidRequest', 'chalkMark'], concurrency: 4, priority: 'high'},
   {kinds: ['photo'], concurrency: 2, priority: 'low'},
   {kinds: ['plateRead'], concurrency: 2, priority: 'low'},
 ];
