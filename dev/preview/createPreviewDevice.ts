@@ -7,6 +7,7 @@ import {createBrowserKeychain, openBrowserDatabase} from './browserStorage';
 import {createCameraScene, type CameraScene} from './cameraScene';
 import {connectControlClient, type ControlClient} from './controlClient';
 import {createPreviewBarcodeCamera} from './createPreviewBarcodeCamera';
+import {playBrowserSound} from './playBrowserSound';
 
 export interface PreviewDevice extends StandIns {
   cameraScene: CameraScene;
@@ -31,6 +32,7 @@ export async function createPreviewDevice(deviceName: string): Promise<PreviewDe
     fileStore: createBrowserFileStore(deviceName),
     keychain: createBrowserKeychain(deviceName),
     photoPicker: createBrowserPhotoPicker(),
+    scanFeedback: {...standIns.scanFeedback, playSound: playBrowserSound},
     SheetTextInput: TextInput,
   };
 }

@@ -4,18 +4,22 @@ import {createBarcodeCameraStandIn, type BarcodeCameraStandIn} from './barcodeCa
 import type {AdjustableClock} from './clock';
 import {createFileStoreStandIn} from './fileStore';
 import {createHapticsStandIn, type HapticsStandIn} from './haptics';
+import {createKeepAwakeStandIn, type KeepAwakeStandIn} from './keepAwake';
 import {createMemoryKeychain} from './keychain';
 import {createLocationStandIn} from './location';
 import {createNetworkStandIn, type NetworkStandIn} from './network';
 import {createPermissionsStandIn, type PermissionsStandIn} from './permissions';
 import {createPhotoPickerStandIn} from './photoPicker';
+import {createScanFeedbackStandIn, type ScanFeedbackStandIn} from './scanFeedback';
 
 /** Device capabilities, with the controls that tests and the dev panel use. */
 export interface StandIns extends DeviceCapabilities, BarcodeCameraStandIn {
   clock: AdjustableClock;
   haptics: HapticsStandIn;
+  keepAwake: KeepAwakeStandIn;
   network: NetworkStandIn;
   permissions: PermissionsStandIn;
+  scanFeedback: ScanFeedbackStandIn;
 }
 
 interface StandInOptions {
@@ -45,11 +49,13 @@ export function createStandIns({apiUrl, clock, sql}: StandInOptions): StandIns {
     fileStore: createFileStoreStandIn(),
     haptics: createHapticsStandIn(),
     http: {apiUrl, adapter: network.adapter},
+    keepAwake: createKeepAwakeStandIn(),
     keychain: createMemoryKeychain(),
     location: createLocationStandIn(),
     network,
     permissions: createPermissionsStandIn(),
     photoPicker: createPhotoPickerStandIn(),
+    scanFeedback: createScanFeedbackStandIn(),
     SheetTextInput: () => null,
     sql,
   };

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {chalkMarkSchema} from './chalk';
-import {eventSchema, passSchema} from './event';
+import {eventSchema, gateCountSchema, passSchema} from './event';
 import {idSchema, instantSchema} from './fields';
 import {PATROL_ROLES, type Role} from './officer';
 import {parkingSessionSchema, staleFeedSchema} from './parkingSession';
@@ -24,6 +24,7 @@ const referenceListsSchema = z.object({
   scofflawEntries: z.array(scofflawEntrySchema),
   events: z.array(eventSchema),
   passes: z.array(passSchema),
+  gateCounts: z.array(gateCountSchema),
   sessions: z.array(parkingSessionSchema),
   chalkMarks: z.array(chalkMarkSchema),
   tickets: z.array(ticketSummarySchema),
@@ -49,7 +50,7 @@ export type ReferencePage = z.infer<typeof referencePageSchema>;
 export const REFERENCE_CHANGED_EVENT = 'referenceChanged';
 
 export function getVisibleLists(role: Role): ReferenceListName[] {
-  return PATROL_ROLES.includes(role) ? REFERENCE_LIST_NAMES : ['events', 'passes'];
+  return PATROL_ROLES.includes(role) ? REFERENCE_LIST_NAMES : ['events', 'passes', 'gateCounts'];
 }
 
 /** Rows older than these instants are left out of a full download and pruned on the phone. */

@@ -11,6 +11,7 @@ import {registerAccessControl} from './auth/accessControl';
 import {registerAuthRoutes} from './auth/routes';
 import {registerBackOfficeRoutes} from './backOffice/routes';
 import type {Server, ServerDependencies} from './dependencies';
+import {registerEntryRoutes} from './entry/routes';
 import {registerConnectionDrain} from './http/drain';
 import {registerErrorHandlers} from './http/errors';
 import {registerHealthRoute} from './http/health';
@@ -49,6 +50,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
   registerBackOfficeRoutes(server, dependencies);
   registerChalkRoutes(server, dependencies);
   registerChangeSocket(server, dependencies);
+  registerEntryRoutes(server, dependencies);
   registerHealthRoute(server, dependencies);
   registerOfficerRoutes(server, dependencies);
   registerPhotoRoutes(server, dependencies);

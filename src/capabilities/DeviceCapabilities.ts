@@ -4,10 +4,12 @@ import type {Metrics} from 'react-native-safe-area-context';
 import type {BarcodeCameraProps} from './Camera';
 import type {Clock} from './Clock';
 import type {FileStore} from './FileStore';
+import type {KeepAwake} from './KeepAwake';
 import type {LocationProvider} from './Location';
 import type {HttpTransport, NetworkMonitor} from './Network';
 import type {Permissions} from './Permissions';
 import type {PhotoPicker} from './PhotoPicker';
+import type {ScanFeedback} from './ScanFeedback';
 import type {SqlExecutor} from './SqlExecutor';
 
 export interface Keychain {
@@ -46,11 +48,13 @@ export interface DeviceCapabilities {
   fileStore: FileStore;
   haptics: Haptics;
   http: HttpTransport;
+  keepAwake: KeepAwake;
   keychain: Keychain;
   location: LocationProvider;
   network: NetworkMonitor;
   permissions: Permissions;
   photoPicker: PhotoPicker;
+  scanFeedback: ScanFeedback;
   /** A text input that keeps its bottom sheet above the keyboard. */
   SheetTextInput: ComponentType<TextInputProps>;
   sql: SqlExecutor;

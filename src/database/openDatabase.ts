@@ -3,11 +3,12 @@ import type {SqlExecutor} from '../capabilities/SqlExecutor';
 import {createDialect} from './dialect';
 import {CHALK_STATEMENTS} from './migrations/chalk';
 import {CORE_STATEMENTS} from './migrations/core';
+import {ENTRY_STATEMENTS} from './migrations/entry';
 import {REFERENCE_STATEMENTS} from './migrations/reference';
 import type {Database} from './schema';
 
 /** `user_version` counts the applied entries. A released entry never changes; append a new one. */
-const MIGRATIONS = [CORE_STATEMENTS, REFERENCE_STATEMENTS, CHALK_STATEMENTS];
+const MIGRATIONS = [CORE_STATEMENTS, REFERENCE_STATEMENTS, CHALK_STATEMENTS, ENTRY_STATEMENTS];
 
 async function migrateDatabase(transaction: Database): Promise<void> {
   const {rows} = await sql<{user_version: number}>`pragma user_version`.execute(transaction);

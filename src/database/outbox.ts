@@ -1,7 +1,8 @@
 import {sql, type Generated, type Selectable} from 'kysely';
 import type {Database} from './schema';
 
-export type OutboxKind = 'chalkMark' | 'photo' | 'plateRead' | 'shift' | 'ticket' | 'voidRequest';
+export type OutboxKind =
+  'chalkMark' | 'photo' | 'plateRead' | 'scan' | 'shift' | 'ticket' | 'voidRequest';
 
 export type SyncState = 'pending' | 'synced' | 'error';
 

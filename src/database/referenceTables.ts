@@ -25,7 +25,8 @@ export interface ReferenceTables {
   permits: ReferenceTable<'permits', 'plate'>;
   scofflawEntries: ReferenceTable<'scofflawEntries', 'plate'>;
   events: ReferenceTable<'events'>;
-  passes: ReferenceTable<'passes', 'code' | 'eventId'>;
+  passes: ReferenceTable<'passes'>;
+  gateCounts: ReferenceTable<'gateCounts', 'eventId'>;
   sessions: ReferenceTable<'sessions', 'plate' | 'spaceNumber' | 'endAt'>;
   chalkMarks: ReferenceTable<'chalkMarks', 'plate' | 'zoneId' | 'markedAt'>;
   tickets: ReferenceTable<'tickets', 'plate' | 'issuedAt'>;

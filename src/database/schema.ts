@@ -1,6 +1,7 @@
 import type {Kysely} from 'kysely';
 import type {AppStateTable} from './appState';
 import type {LocalChalkMarkTable} from './chalkMarks';
+import type {LocalScanTable} from './localScans';
 import type {LocalTicketTable} from './localTickets';
 import type {OutboxTable} from './outbox';
 import type {PlateCheckTable} from './plateChecks';
@@ -10,6 +11,7 @@ import type {ShiftTable} from './shifts';
 export interface Tables extends ReferenceTables {
   appState: AppStateTable;
   localChalkMarks: LocalChalkMarkTable;
+  localScans: LocalScanTable;
   localTickets: LocalTicketTable;
   outbox: OutboxTable;
   plateChecks: PlateCheckTable;

@@ -6,11 +6,13 @@ import {datePicker} from './datePicker';
 import {getDeviceInfo} from './deviceInfo';
 import {fileStore} from './fileStore';
 import {haptics} from './haptics';
+import {keepAwake} from './keepAwake';
 import {keychain} from './keychain';
 import {createLocationProvider} from './location';
 import {createHttpTransport, network} from './network';
 import {permissions} from './permissions';
 import {photoPicker} from './photoPicker';
+import {scanFeedback} from './scanFeedback';
 import {createSqlExecutor} from './sqlExecutor';
 
 export function createNativeCapabilities(): DeviceCapabilities {
@@ -22,11 +24,13 @@ export function createNativeCapabilities(): DeviceCapabilities {
     fileStore,
     haptics,
     http: createHttpTransport(),
+    keepAwake,
     keychain,
     location: createLocationProvider(),
     network,
     permissions,
     photoPicker,
+    scanFeedback,
     SheetTextInput: BottomSheetTextInput,
     sql: createSqlExecutor(),
   };

@@ -11,6 +11,7 @@ import type {ServerClock} from './sync/serverClock';
 export const CHANGE_TOPICS = [
   ...REFERENCE_LIST_NAMES,
   'localChalkMarks',
+  'localScans',
   'localTickets',
   'outbox',
   'plateChecks',

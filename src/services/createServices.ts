@@ -4,6 +4,7 @@ import {openDatabase} from '../database/openDatabase';
 import {createAuthService, type AuthService} from './auth/authService';
 import {loadSessionStore} from './auth/sessionStore';
 import {createChalkService, type ChalkService} from './chalk/chalkService';
+import {createEntryService, type EntryService} from './entry/entryService';
 import {createEmitter, createObservable} from './observableValue';
 import {createPhotoService, type PhotoService} from './photos/photoService';
 import {createPlateCheckService, type PlateCheckService} from './plateCheck/plateCheckService';
@@ -20,6 +21,7 @@ export interface Services extends ServiceContext {
   authService: AuthService;
   chalkService: ChalkService;
   photoService: PhotoService;
+  entryService: EntryService;
   plateCheckService: PlateCheckService;
   preferenceService: PreferenceService;
   referenceService: ReferenceService;
@@ -61,6 +63,7 @@ export async function createServices(capabilities: DeviceCapabilities): Promise<
   const authService = createAuthService(core);
   const chalkService = createChalkService(core);
   const photoService = createPhotoService(core);
+  const entryService = createEntryService(core);
   const plateCheckService = createPlateCheckService(core);
   const shiftService = createShiftService(core);
   const ticketService = createTicketService(core);
@@ -71,6 +74,7 @@ export async function createServices(capabilities: DeviceCapabilities): Promise<
     authService,
     chalkService,
     photoService,
+    entryService,
     plateCheckService,
     shiftService,
     ticketService,

@@ -69,6 +69,7 @@ async function readSnapshot(
     scofflawEntries: await listRows('scofflawEntries'),
     events: await listRows('events'),
     passes: await listRows('passes'),
+    gateCounts: await listRows('gateCounts'),
     sessions: await listRows('sessions'),
     chalkMarks: await listRows('chalkMarks'),
     tickets: await listRows('tickets'),

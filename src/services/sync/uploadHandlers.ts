@@ -2,6 +2,7 @@ import {chalkMarkSchema} from '@curbmark/domain/chalk';
 import {plateReadSchema} from '@curbmark/domain/plateRead';
 import {shiftSchema} from '@curbmark/domain/shift';
 import type {OutboxKind} from '../../database/outbox';
+import {uploadScan} from '../entry/scanRequests';
 import {uploadPhoto} from '../photos/photoUploads';
 import {uploadTicket, uploadVoidRequest} from '../tickets/ticketUploads';
 import {createRecordUploader, type UploadHandler} from './UploadHandler';
@@ -10,6 +11,7 @@ export const UPLOAD_HANDLERS: Record<OutboxKind, UploadHandler> = {
   chalkMark: createRecordUploader('/chalks', chalkMarkSchema),
   photo: uploadPhoto,
   plateRead: createRecordUploader('/plate-reads', plateReadSchema),
+  scan: uploadScan,
   shift: createRecordUploader('/shifts', shiftSchema),
   ticket: uploadTicket,
   voidRequest: uploadVoidRequest,

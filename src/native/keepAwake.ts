@@ -1,0 +1,6 @@
+import {activateKeepAwake, deactivateKeepAwake} from '@sayem314/react-native-keep-awake';
+import type {KeepAwake} from '../capabilities/KeepAwake';
+
+export const keepAwake: KeepAwake = {
+  setKeepAwake: isEnabled => (isEnabled ? activateKeepAwake() : deactivateKeepAwake()),
+};
