@@ -30,5 +30,5 @@ export const UPLOAD_QUEUES: UploadQueue[] = [
   {kinds: ['shift', 'ticket', 'voidRequest', 'chalkMark'], concurrency: 4, priority: 'high'},
   {kinds: ['photo'], concurrency: 2, priority: 'low'},
   {kinds: ['plateRead'], concurrency: 2, priority: 'low'},
-  {kinds: ['scan'], concurrency: 2},
+  {kinds: ['scan'], concurrency: 2, priority: 'high'},
 ];
