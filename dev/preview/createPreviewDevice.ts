@@ -3,6 +3,7 @@ import {createStandIns, type StandIns} from '../standIns/createStandIns';
 import {browserDatePicker} from './browserDatePicker';
 import {createBrowserFileStore} from './browserFileStore';
 import {createBrowserPhotoPicker} from './browserPhotoPicker';
+import {browserPasskeys} from './browserPasskeys';
 import {createBrowserKeychain, openBrowserDatabase} from './browserStorage';
 import {createCameraScene, type CameraScene} from './cameraScene';
 import {connectControlClient, type ControlClient} from './controlClient';
@@ -31,6 +32,7 @@ export async function createPreviewDevice(deviceName: string): Promise<PreviewDe
     datePicker: browserDatePicker,
     fileStore: createBrowserFileStore(deviceName),
     keychain: createBrowserKeychain(deviceName),
+    passkeys: browserPasskeys,
     photoPicker: createBrowserPhotoPicker(),
     scanFeedback: {...standIns.scanFeedback, playSound: playBrowserSound},
     SheetTextInput: TextInput,

@@ -8,6 +8,7 @@ import {createKeepAwakeStandIn, type KeepAwakeStandIn} from './keepAwake';
 import {createMemoryKeychain} from './keychain';
 import {createLocationStandIn} from './location';
 import {createNetworkStandIn, type NetworkStandIn} from './network';
+import {unsupportedPasskeys} from './passkeys';
 import {createPermissionsStandIn, type PermissionsStandIn} from './permissions';
 import {createPhotoPickerStandIn} from './photoPicker';
 import {createScanFeedbackStandIn, type ScanFeedbackStandIn} from './scanFeedback';
@@ -53,6 +54,7 @@ export function createStandIns({apiUrl, clock, sql}: StandInOptions): StandIns {
     keychain: createMemoryKeychain(),
     location: createLocationStandIn(),
     network,
+    passkeys: unsupportedPasskeys,
     permissions: createPermissionsStandIn(),
     photoPicker: createPhotoPickerStandIn(),
     scanFeedback: createScanFeedbackStandIn(),

@@ -10,6 +10,7 @@ import {keepAwake} from './keepAwake';
 import {keychain} from './keychain';
 import {createLocationProvider} from './location';
 import {createHttpTransport, network} from './network';
+import {passkeys} from './passkeys';
 import {permissions} from './permissions';
 import {photoPicker} from './photoPicker';
 import {scanFeedback} from './scanFeedback';
@@ -28,6 +29,7 @@ export function createNativeCapabilities(): DeviceCapabilities {
     keychain,
     location: createLocationProvider(),
     network,
+    passkeys,
     permissions,
     photoPicker,
     scanFeedback,

@@ -10,6 +10,7 @@ import {ViolationCodeFormScreen} from '../screens/Admin/ViolationCodes/Violation
 import {ViolationCodesScreen} from '../screens/Admin/ViolationCodes/ViolationCodesScreen';
 import {SignInScreen} from '../screens/Auth/SignInScreen';
 import {OffShiftMenuScreen} from '../screens/More/OffShiftMenuScreen';
+import {PasskeysScreen} from '../screens/More/PasskeysScreen';
 import {SettingsScreen} from '../screens/More/SettingsScreen';
 import {SyncStatusScreen} from '../screens/More/SyncStatusScreen';
 import {PhotoViewerScreen} from '../screens/Photos/PhotoViewerScreen';
@@ -42,6 +43,7 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="Home" component={HomeTabs} />
           <Stack.Screen name="IssueTicket" component={IssueTicketScreen} />
           <Stack.Screen name="OffShiftMenu" component={OffShiftMenuScreen} />
+          <Stack.Screen name="Passkeys" component={PasskeysScreen} />
           <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="ShiftStart" component={ShiftStartScreen} />

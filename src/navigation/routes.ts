@@ -23,6 +23,7 @@ export type RootStackParams = {
   IssueTicket: {initialValues: Partial<TicketDraft>; legalVehicle?: Vehicle};
   /** More, before a shift has started. */
   OffShiftMenu: undefined;
+  Passkeys: undefined;
   PhotoViewer: {photoIds: string[]; initialIndex: number};
   Settings: undefined;
   ShiftStart: undefined;

@@ -2,6 +2,7 @@ import {createApiClient} from '../api/apiClient';
 import type {DeviceCapabilities} from '../capabilities/DeviceCapabilities';
 import {openDatabase} from '../database/openDatabase';
 import {createAuthService, type AuthService} from './auth/authService';
+import {createPasskeyService, type PasskeyService} from './auth/passkeyService';
 import {loadSessionStore} from './auth/sessionStore';
 import {createChalkService, type ChalkService} from './chalk/chalkService';
 import {createEntryService, type EntryService} from './entry/entryService';
@@ -19,6 +20,7 @@ import {createTicketService, type TicketService} from './tickets/ticketService';
 
 export interface Services extends ServiceContext {
   authService: AuthService;
+  passkeyService: PasskeyService;
   chalkService: ChalkService;
   photoService: PhotoService;
   entryService: EntryService;
@@ -64,6 +66,7 @@ export async function createServices(capabilities: DeviceCapabilities): Promise<
   const chalkService = createChalkService(core);
   const photoService = createPhotoService(core);
   const entryService = createEntryService(core);
+  const passkeyService = createPasskeyService(core, authService);
   const plateCheckService = createPlateCheckService(core);
   const shiftService = createShiftService(core);
   const ticketService = createTicketService(core);
@@ -72,6 +75,7 @@ export async function createServices(capabilities: DeviceCapabilities): Promise<
   return {
     ...core,
     authService,
+    passkeyService,
     chalkService,
     photoService,
     entryService,

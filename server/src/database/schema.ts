@@ -3,6 +3,7 @@ import type {ApiKeyTables} from '../apiKeys/tables';
 import type {AuthTables} from '../auth/tables';
 import type {EntryTables} from '../entry/tables';
 import type {FeedTables} from '../feeds/tables';
+import type {PasskeyTables} from '../passkeys/tables';
 import type {PatrolTables} from '../patrol/tables';
 import type {PhotoTables} from '../photos/tables';
 import type {PlateReadTables} from '../plateReads/tables';
@@ -20,6 +21,7 @@ export interface Tables
     AuthTables,
     EntryTables,
     FeedTables,
+    PasskeyTables,
     PatrolTables,
     PhotoTables,
     PlateReadTables,

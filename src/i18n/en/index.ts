@@ -6,6 +6,7 @@ export {default as common} from './common.json';
 export {default as errors} from './errors.json';
 export {default as evidence} from './evidence.json';
 export {default as more} from './more.json';
+export {default as passkeys} from './passkeys.json';
 export {default as patrol} from './patrol.json';
 export {default as shift} from './shift.json';
 export {default as sync} from './sync.json';

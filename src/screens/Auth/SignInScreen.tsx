@@ -6,6 +6,7 @@ import {useGetOutboxCountsQuery} from '../../redux/endpoints/syncEndpoints';
 import {selectIsOnline} from '../../redux/slices/syncSlice';
 import {CodeStep} from './components/CodeStep';
 import {EmailStep} from './components/EmailStep';
+import {PasskeyButton} from './components/PasskeyButton';
 import {SignInLayout} from './components/SignInLayout';
 
 export function SignInScreen(): ReactElement {
@@ -32,6 +33,7 @@ export function SignInScreen(): ReactElement {
           onCodeSent={sentTo => setProgress({email: sentTo, isCodeSent: true})}
         />
       )}
+      <PasskeyButton />
       {pendingCount > 0 && (
         <Banner
           tone="accent"

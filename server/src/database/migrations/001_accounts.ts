@@ -39,6 +39,26 @@ create table auth_sessions (
   expires_at timestamptz not null
 );
 
+create table passkeys (
+  id uuid primary key,
+  credential_id text not null unique,
+  public_key bytea not null,
+  counter bigint not null,
+  officer_id uuid not null references officers,
+  device_id text not null references devices,
+  created_at timestamptz not null,
+  last_used_at timestamptz
+);
+
+create table passkey_challenges (
+  challenge text primary key,
+  officer_id uuid references officers,
+  ip_address text not null,
+  expires_at timestamptz not null
+);
+create index on passkey_challenges (ip_address);
+create index on passkey_challenges (expires_at);
+
 create table api_keys (
   id uuid primary key,
   name text not null,

@@ -9,6 +9,7 @@ import {useSession} from '../../../hooks/useSession';
 import {selectHasOpenShift} from '../../../redux/slices/shiftSlice';
 import {AdminGrid} from '../../Admin/components/AdminGrid';
 import {ChangeZoneRow} from './ChangeZoneRow';
+import {PasskeysRow} from './PasskeysRow';
 import {SignOutRow} from './SignOutRow';
 
 export function MoreMenu(): ReactElement {
@@ -28,6 +29,7 @@ export function MoreMenu(): ReactElement {
           subtitle={lastSyncText}
           onPress={() => navigation.navigate('SyncStatus')}
         />
+        <PasskeysRow />
         <ListRow
           icon="cog"
           title={t('more.settings.title')}
