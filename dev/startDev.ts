@@ -5,6 +5,7 @@ import {ensureDatabase} from './backend/databases';
 import {startBackend} from './backend/startBackend';
 import {startPreview} from './preview/startPreview';
 import {seedDatabase} from './seed/seedDatabase';
+import {rescheduleEvents} from './seed/seedEvents';
 import {TEST_LOGINS} from './seed/testLogins';
 import {createAdjustableClock} from './standIns/clock';
 
@@ -38,6 +39,7 @@ runCommand(async () => {
   if (!(await backend.database.selectFrom('officers').select('id').executeTakeFirst())) {
     await seedDatabase(backend);
   }
+  await rescheduleEvents(backend);
   const controlUrl = await createControlServer(backend).listen({host: '127.0.0.1', port: 0});
   const previewUrl = await startPreview({apiUrl: backend.apiUrl, controlUrl, port: PREVIEW_PORT});
   startMetro();

@@ -1,5 +1,6 @@
 import type {Backend} from '../backend/startBackend';
 import {seedChalkMarks} from './seedChalkMarks';
+import {seedEvents, seedGateActivity} from './seedEvents';
 import {seedVehicles} from './seedVehicles';
 import {TEST_LOGINS} from './testLogins';
 import {SETTINGS, VIOLATION_CODES, ZONES} from './town';
@@ -17,4 +18,6 @@ export async function seedDatabase(backend: Backend): Promise<void> {
   await seedOperator(backend);
   await seedVehicles(backend);
   await seedChalkMarks(backend);
+  await seedEvents(backend);
+  await seedGateActivity(backend);
 }

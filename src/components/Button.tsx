@@ -13,6 +13,8 @@ const VARIANTS = {
   tinted: {fill: 'accentTint', border: 'accentTint', content: 'accent'},
   danger: {fill: 'dangerFill', border: 'dangerFill', content: 'onFill'},
   dangerSecondary: {fill: 'card', border: 'border', content: 'danger'},
+  onSuccessFill: {fill: 'onFill', border: 'onFill', content: 'successFill'},
+  onDangerFill: {fill: 'onFill', border: 'onFill', content: 'dangerFill'},
 } satisfies Record<string, Record<string, ColorName>>;
 
 export interface ButtonProps {

@@ -8,11 +8,13 @@ import {EmptyState} from './EmptyState';
 interface Props {
   /** Says what the camera is for, and what works without it. */
   deniedMessage: string;
+  /** Shown below the prompt: a control that works without the camera. */
+  alternative?: ReactNode;
   children: ReactNode;
 }
 
 /** Requests the camera on mount, and renders `children` only while it is granted. */
-export function CameraPermissionGate({deniedMessage, children}: Props): ReactNode {
+export function CameraPermissionGate({deniedMessage, alternative, children}: Props): ReactNode {
   const {t} = useTranslation();
   const {permissions} = useServices().capabilities;
   const [isGranted, setIsGranted] = useState<boolean | null>(null);
@@ -26,13 +28,16 @@ export function CameraPermissionGate({deniedMessage, children}: Props): ReactNod
 
   if (isGranted === false) {
     return (
-      <EmptyState
-        icon="camera-off"
-        tone="warning"
-        title={t('common.cameraDenied')}
-        message={deniedMessage}
-        action={{label: t('common.openSettings'), onPress: openSettings}}
-      />
+      <>
+        <EmptyState
+          icon="camera-off"
+          tone="warning"
+          title={t('common.cameraDenied')}
+          message={deniedMessage}
+          action={{label: t('common.openSettings'), onPress: openSettings}}
+        />
+        {alternative}
+      </>
     );
   }
   return isGranted && children;

@@ -10,6 +10,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import type {IconName} from '../components/Icon';
 import {useColors} from '../context/ThemeContext';
 import {useSession} from '../hooks/useSession';
+import {EntryScreen} from '../screens/Entry/EntryScreen';
 import {MoreScreen} from '../screens/More/MoreScreen';
 import {PatrolScreen} from '../screens/Patrol/PatrolScreen';
 import {TicketsScreen} from '../screens/Tickets/TicketsScreen';
@@ -68,6 +69,15 @@ export function HomeTabs(): ReactElement {
           />
         </>
       )}
+      <Tabs.Screen
+        name="Entry"
+        component={EntryScreen}
+        options={createTabOptions(
+          t('entry.title'),
+          'ticket-confirmation-outline',
+          'ticket-confirmation',
+        )}
+      />
       <Tabs.Screen
         name="More"
         component={MoreScreen}

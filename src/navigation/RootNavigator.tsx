@@ -2,6 +2,7 @@ import {BottomSheetModalProvider} from '@gorhom/bottom-sheet';
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
+import {FullScreenOverlayHost} from '../components/FullScreenOverlay';
 import {useColors} from '../context/ThemeContext';
 import {useAppSelector} from '../hooks/useAppSelector';
 import type {RootState} from '../redux/createStore';
@@ -53,6 +54,7 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="ViolationCodeForm" component={ViolationCodeFormScreen} />
           <Stack.Screen name="ViolationCodes" component={ViolationCodesScreen} />
         </Stack.Navigator>
+        <FullScreenOverlayHost />
       </BottomSheetModalProvider>
     </NavigationContainer>
   );

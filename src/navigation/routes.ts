@@ -9,6 +9,7 @@ export type HomeTabParams = {
   /** With a `vehicle`, Patrol checks that plate. */
   Patrol: {vehicle?: Vehicle} | undefined;
   Tickets: undefined;
+  Entry: undefined;
   More: undefined;
 };
 

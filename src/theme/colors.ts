@@ -3,6 +3,7 @@ const FIXED_COLORS = {
   /** Text and icons on `primary`, on the verdict fills and on the gradient. */
   onFill: '#FFFFFF',
   onFillSubtle: 'rgba(255, 255, 255, 0.22)',
+  fillShade: 'rgba(0, 0, 0, 0.2)',
   successFill: '#15803D',
   dangerFill: '#B91C1C',
   gradientStart: '#2563EB',

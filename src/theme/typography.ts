@@ -8,6 +8,8 @@ export const FONTS = {
 };
 
 export const TEXT_STYLES = {
+  verdict: {fontFamily: FONTS.bold, fontSize: 42, lineHeight: 52},
+  verdictDetail: {fontFamily: FONTS.semiBold, fontSize: 20, lineHeight: 28},
   display: {fontFamily: FONTS.bold, fontSize: 34, lineHeight: 42},
   headline: {fontFamily: FONTS.bold, fontSize: 26, lineHeight: 33},
   title: {fontFamily: FONTS.bold, fontSize: 20, lineHeight: 26},

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {ClockSection} from './ClockSection';
 import type {SectionProps} from './controls';
 import {DeviceSection} from './DeviceSection';
+import {PassSection} from './PassSection';
 import {SignInSection} from './SignInSection';
 
 export function DevPanel({device}: SectionProps): ReactElement {
@@ -9,6 +10,7 @@ export function DevPanel({device}: SectionProps): ReactElement {
     <>
       <SignInSection device={device} />
       <DeviceSection device={device} />
+      <PassSection device={device} />
       <ClockSection device={device} />
     </>
   );

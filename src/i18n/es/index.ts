@@ -3,6 +3,7 @@ export {default as auth} from './auth.json';
 export {default as camera} from './camera.json';
 export {default as chalk} from './chalk.json';
 export {default as common} from './common.json';
+export {default as entry} from './entry.json';
 export {default as errors} from './errors.json';
 export {default as evidence} from './evidence.json';
 export {default as more} from './more.json';
