@@ -12,6 +12,7 @@ import {
   makeOptional,
 } from './fields';
 import {amountSchema} from './money';
+import {spaceNumberSchema} from './parkingSession';
 import {vehicleSchema} from './plate';
 import {plateCheckEvidenceSchema} from './plateStatus';
 import {violationCodeInputSchema} from './reference';
@@ -40,7 +41,7 @@ export const ticketDraftSchema = vehicleSchema.extend({
   registrationExpiry: makeOptional(createTextSchema(30)),
   bodyType: makeOptional(createTextSchema(50)),
   plateType: makeOptional(createTextSchema(50)),
-  spaceNumber: makeOptional(createTextSchema(50)),
+  spaceNumber: makeOptional(spaceNumberSchema),
   photoIds: z.array(idSchema).max(MAX_TICKET_PHOTOS).default([]),
   ...coordinateFields,
   chalkMarkId: makeOptional(idSchema),

@@ -2,7 +2,15 @@ import type {ParkingSession} from '@curbmark/domain/parkingSession';
 import type {Generated} from 'kysely';
 import type {Versioned} from '../database/schema';
 
+interface SessionTable extends Omit<ParkingSession, 'id'>, Versioned {
+  id: Generated<string>;
+  feedId: string;
+  externalId: string;
+  revision: Generated<number>;
+}
+
 export interface FeedTables {
-  sessions: Omit<ParkingSession, 'id'> &
-    Versioned & {id: Generated<string>; feedId: string; externalId: string};
+  sessions: SessionTable;
+  /** A view of the sessions that were active for a ticket's vehicle or space at `issuedAt`. */
+  coveringSessions: {ticketId: string; sessionId: string};
 }

@@ -19,7 +19,10 @@ export function createNotFoundError(entityName: string, id: string): HttpError {
   return new HttpError(404, 'notFound', `No ${entityName} has id ${id}`);
 }
 
-function formatIssue({instancePath, message = 'invalid'}: FastifySchemaValidationError): string {
+export function formatIssue({
+  instancePath,
+  message = 'invalid',
+}: Pick<FastifySchemaValidationError, 'instancePath' | 'message'>): string {
   const fieldName = instancePath.slice(1).replaceAll('/', '.') || 'body';
   return `${fieldName}: ${VALIDATION_MESSAGES[message] ?? message}`;
 }

@@ -11,7 +11,7 @@ export interface ChangeQuery {
 }
 
 /** Selects the rows of `table` that belong in a full download. */
-function createAgeFilter(table: VersionedTable, now: Date): RawBuilder<boolean> {
+export function createAgeFilter(table: VersionedTable, now: Date): RawBuilder<boolean> {
   const cutoffs = getDownloadCutoffs(now);
   switch (table) {
     case 'sessions':

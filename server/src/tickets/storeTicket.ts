@@ -4,6 +4,7 @@ import type {UploadMetadata} from '../auth/authorizeUpload';
 import type {UserPrincipal} from '../auth/principals';
 import {runReferenceTransaction} from '../database/referenceTransaction';
 import type {Database} from '../database/schema';
+import {flagPaidTicket} from '../feeds/storeSessions';
 import {getSettings} from '../settings/queries';
 import {addHistoryEntry, getTicket} from './queries';
 import {requestVoid, voidTicket, type TicketAction} from './voidTicket';
@@ -43,6 +44,7 @@ async function insertTicket(transaction: Database, upload: TicketUpload): Promis
     .insertInto('tickets')
     .values({...upload, dueDate, reviewFlags: ticketWithSameNumber ? ['duplicateNumber'] : []})
     .execute();
+  await flagPaidTicket(transaction, upload.id);
   if (upload.status === 'voided') {
     const action = await createUploadedVoid(transaction, upload);
     await addHistoryEntry(transaction, {...action, action: 'voided'});
