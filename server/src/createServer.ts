@@ -19,6 +19,7 @@ import {registerErrorHandlers} from './http/errors';
 import {registerHealthRoute} from './http/health';
 import {createLoggerOptions} from './http/logging';
 import {registerOpenApi} from './http/openApi';
+import {registerImportRoutes} from './imports/routes';
 import {registerOfficerRoutes} from './officers/routes';
 import {registerPasskeyRoutes} from './passkeys/routes';
 import {registerChalkRoutes} from './patrol/chalkRoutes';
@@ -58,6 +59,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
   registerEntryRoutes(server, dependencies);
   registerFeedRoutes(server, dependencies);
   registerHealthRoute(server, dependencies);
+  registerImportRoutes(server, dependencies);
   registerOfficerRoutes(server, dependencies);
   registerPasskeyRoutes(server, dependencies);
   registerPhotoRoutes(server, dependencies);

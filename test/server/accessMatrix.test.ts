@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {IMPORT_RESOURCES} from '@curbmark/domain/imports';
 import {REFERENCE_RESOURCE_NAMES} from '@curbmark/domain/reference';
 import {createApiKeyClient, createHttpClient, createUserClient} from '../../dev/backend/clients';
 import {ATTENDANT, OFFICER, SUPERVISOR} from '../../dev/seed/testLogins';
@@ -57,6 +58,7 @@ const EXPECTED_ACCESS = {
   'POST /feeds/apds/sessions': 'F',
   'PUT /feeds/apds/sessions/{id}': 'F',
   'DELETE /feeds/apds/sessions/{id}': 'F',
+  ...Object.fromEntries(IMPORT_RESOURCES.map(resource => [`POST /imports/${resource}`, 'SB'])),
   'POST /shifts': 'OS',
   'POST /tickets': 'OS',
   'GET /tickets/{id}': 'OSB',

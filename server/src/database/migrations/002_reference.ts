@@ -80,6 +80,7 @@ create table violation_codes (
   fine_amount numeric(8, 2) not null,
   active boolean not null
 );
+create index on violation_codes (lower(code));
 call enable_versioning('violation_codes');
 call enable_tombstones('violation_codes', 'violation-codes');
 

@@ -1,0 +1,53 @@
+import {isUtf8} from 'node:buffer';
+import type {ImportResource} from '@curbmark/domain/imports';
+import orderBy from 'lodash/orderBy';
+import Papa from 'papaparse';
+import {scoreHeader} from '../columns/findTable';
+import {FileError} from '../problems';
+import {cleanCellText, createFileRows, type FileRow} from './cells';
+
+const DELIMITERS = ['\t', ';', '|', ','];
+const SAMPLE_LENGTH = 64 * 1024;
+
+/** Excel reads the delimiter from this first line, and does not show it as a row. */
+const DELIMITER_LINE = /^"?sep=(.)"?.*\n/i;
+
+function cleanCsvCell(text: string): string {
+  // Exports write ="007" or '007 so that Excel keeps the zeros. The parser leaves the quotation
+  // marks around a value that follows a space.
+  const match = /^(?:=|\s+)"(.*)"\s*$|^'(\d+)$/.exec(text);
+  return cleanCellText(match?.[1] ?? match?.[2] ?? text);
+}
+
+/** Papa Parse's own detection fails on title rows and on decimal commas. */
+function findDelimiter(text: string, resource: ImportResource): string {
+  const candidates = DELIMITERS.map(delimiter => {
+    const {data} = Papa.parse<string[]>(text.slice(0, SAMPLE_LENGTH), {delimiter, newline: '\n'});
+    const rows = createFileRows(data);
+    return {
+      delimiter,
+      headerScore: scoreHeader(rows, resource),
+      splitRowCount: rows.filter(({cells}) => cells.length > 1).length,
+    };
+  });
+  const [bestCandidate] = orderBy(candidates, ['headerScore', 'splitRowCount'], ['desc', 'desc']);
+  return bestCandidate?.delimiter ?? ',';
+}
+
+export function readCsv(content: Uint8Array, resource: ImportResource): FileRow[] {
+  // UTF-16 text without a byte-order mark can be valid UTF-8, but has NUL bytes.
+  if (!isUtf8(content) || content.subarray(0, 2).includes(0)) {
+    throw new FileError('notUtf8');
+  }
+  const text = new TextDecoder().decode(content).replace(/\r\n?/g, '\n');
+  const {data, errors} = Papa.parse<string[]>(text.replace(DELIMITER_LINE, ''), {
+    delimiter: DELIMITER_LINE.exec(text)?.[1] ?? findDelimiter(text, resource),
+    newline: '\n',
+    transform: cleanCsvCell,
+  });
+  const [error] = errors;
+  if (error) {
+    throw new FileError('brokenQuotes', {}, (error.row ?? 0) + 1);
+  }
+  return createFileRows(data);
+}

@@ -1,0 +1,82 @@
+import {read, type CellObject, type WorkBook, type WorkSheet} from '@e965/xlsx';
+import {unzipSync} from 'fflate';
+import {FileError} from '../problems';
+import {cleanCellText, createFileRows, type Cell, type FileRow} from './cells';
+
+const MAX_EXPANDED_BYTES = 300 * 1024 * 1024;
+
+export interface Sheet {
+  name: string;
+  rows: FileRow[];
+}
+
+/** Reads the sizes from the archive's directory, without decompressing anything. */
+function getExpandedSize(content: Uint8Array): number {
+  let byteCount = 0;
+  unzipSync(content, {
+    filter: ({originalSize}) => {
+      byteCount += originalSize;
+      return false;
+    },
+  });
+  return byteCount;
+}
+
+function openWorkbook(content: Uint8Array): WorkBook {
+  try {
+    if (getExpandedSize(content) <= MAX_EXPANDED_BYTES) {
+      return read(content, {dense: true, cellDates: true, cellNF: true, cellHTML: false});
+    }
+  } catch {
+    throw new FileError('damagedWorkbook');
+  }
+  throw new FileError('tooMuchData');
+}
+
+function convertCell(cell: CellObject | undefined): Cell {
+  const {t: type, v: value = '', w: displayedText = '', z: format} = cell ?? {};
+  if (type === 'e') {
+    return displayedText;
+  }
+  if (value instanceof Date) {
+    return {kind: 'date', text: value.toJSON()?.slice(0, 10) ?? displayedText};
+  }
+  if (typeof value === 'number') {
+    // A format such as 00000 is part of a code. Digit grouping and General's rounding are not.
+    const hasFixedDigits = /^[^#]*0[^#]*$/.test(String(format));
+    return {kind: 'number', value, text: hasFixedDigits ? displayedText.trim() : String(value)};
+  }
+  return cleanCellText(String(value));
+}
+
+function convertSheet(sheet: WorkSheet): FileRow[] {
+  const rows: (CellObject[] | undefined)[] = sheet['!data'] ?? [];
+  // Rows of equal length keep a note beside the table from counting as an extra cell.
+  const length = rows.reduce((width, cells) => Math.max(width, cells?.length ?? 0), 0);
+  const grid = Array.from(rows, cells =>
+    cells ? Array.from({length}, (_value, index) => convertCell(cells[index])) : [],
+  );
+  // A cell that is merged across rows applies to each of them.
+  for (const {s: start, e: end} of sheet['!merges'] ?? []) {
+    const [firstRow, ...otherRows] = grid.slice(start.r, end.r + 1);
+    for (const cells of otherRows.filter(row => row.some(cell => cell !== ''))) {
+      cells[start.c] = firstRow?.[start.c] ?? '';
+    }
+  }
+  return createFileRows(grid);
+}
+
+/** Returns the visible sheets that have rows. */
+export function readWorkbook(content: Uint8Array): Sheet[] {
+  const workbook = openWorkbook(content);
+  return workbook.SheetNames.filter((_name, index) => !workbook.Workbook?.Sheets?.[index]?.Hidden)
+    .map(name => {
+      const sheet = workbook.Sheets[name];
+      // SheetJS omits a sheet that it cannot parse.
+      if (!sheet) {
+        throw new FileError('damagedWorkbook');
+      }
+      return {name, rows: convertSheet(sheet)};
+    })
+    .filter(({rows}) => rows.length > 0);
+}

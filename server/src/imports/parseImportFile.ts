@@ -1,0 +1,138 @@
+import path from 'node:path';
+import {
+  IMPORT_FIELDS,
+  isFieldRequired,
+  MAX_IMPORT_ROWS,
+  type FileLayout,
+} from '@curbmark/domain/imports';
+import truncate from 'lodash/truncate';
+import {findTable, scoreHeader} from './columns/findTable';
+import {mapColumns} from './columns/mapColumns';
+import {listFilledTexts, type FileRow} from './files/cells';
+import {readCsv} from './files/readCsv';
+import {readWorkbook, type Sheet} from './files/readWorkbook';
+import type {ImportJob} from './ImportJob';
+import {FileError} from './problems';
+import {validateRows, type ValidatedRows} from './rows/validateRows';
+
+const TEXT_EXTENSIONS = ['.csv', '.tsv', '.txt'];
+const LEADING_ROW_COUNT = 10;
+const SAMPLE_VALUE_COUNT = 3;
+const SAMPLE_TEXT_LENGTH = 40;
+
+const EMPTY_LAYOUT: FileLayout = {
+  sheetNames: [],
+  sheet: null,
+  leadingRows: [],
+  headerRowNumber: 0,
+  columns: [],
+  columnMapping: {},
+  skippedRowCount: 0,
+};
+
+export interface ParsedFile extends ValidatedRows {
+  rowCount: number;
+  layout: FileLayout;
+}
+
+function truncateSample(text: string): string {
+  return truncate(text, {length: SAMPLE_TEXT_LENGTH, omission: '…'});
+}
+
+/** Converts a FileError from `parse` to a result with that one error. */
+function catchFileError(parse: () => ParsedFile): ParsedFile {
+  try {
+    return parse();
+  } catch (error) {
+    if (!(error instanceof FileError)) {
+      throw error;
+    }
+    const errors = [error.importError];
+    return {rowCount: 0, layout: EMPTY_LAYOUT, rowGroups: [], errors, errorCount: 1};
+  }
+}
+
+function parseRows(fileRows: FileRow[], job: ImportJob): ParsedFile {
+  const table = findTable(fileRows, job);
+  if (table.rows.length === 0) {
+    throw new FileError('noRows');
+  }
+  if (table.rows.length > MAX_IMPORT_ROWS) {
+    throw new FileError('tooManyRows', {maximum: MAX_IMPORT_ROWS});
+  }
+  const {columnsByField, errors} = mapColumns(table, job);
+  const layout: FileLayout = {
+    ...EMPTY_LAYOUT,
+    leadingRows: fileRows
+      .filter((row, index) => index < LEADING_ROW_COUNT || row === table.headerRow)
+      .map(row => ({
+        rowNumber: row.rowNumber,
+        text: truncateSample(listFilledTexts(row).join(', ')),
+      })),
+    headerRowNumber: table.headerRow?.rowNumber ?? 0,
+    columns: table.columns.map(({header, sampleValues}) => ({
+      header,
+      sampleValues: [...new Set(sampleValues)].slice(0, SAMPLE_VALUE_COUNT).map(truncateSample),
+    })),
+    columnMapping: Object.fromEntries(
+      IMPORT_FIELDS[job.resource].map(field => [field, columnsByField.get(field)?.header ?? null]),
+    ),
+    skippedRowCount: table.skippedRowCount,
+  };
+  const validatedRows =
+    errors.length > 0
+      ? {rowGroups: [], errors, errorCount: errors.length}
+      : validateRows(job, table, columnsByField);
+  return {rowCount: table.rows.length, layout, ...validatedRows};
+}
+
+/** Without `job.sheet`, selects the sheet whose header names the most fields. */
+function selectSheet(sheets: Sheet[], job: ImportJob): Sheet {
+  if (job.sheet !== undefined) {
+    const namedSheet = sheets.find(({name}) => name === job.sheet);
+    if (!namedSheet) {
+      throw new FileError('unknownSheet', {value: job.sheet});
+    }
+    return namedSheet;
+  }
+  const requiredFieldCount = IMPORT_FIELDS[job.resource].filter(isFieldRequired).length;
+  // An optional column does not make one complete sheet a better choice than another.
+  const scores = sheets.map(({rows}) =>
+    Math.min(requiredFieldCount, scoreHeader(rows, job.resource)),
+  );
+  const candidates = sheets.filter((_sheet, index) => scores[index] === Math.max(...scores));
+  if (!candidates[0]) {
+    throw new FileError('noRows');
+  }
+  if (candidates.length > 1) {
+    const sheetNames = candidates.map(({name}) => `"${name}"`).join(', ');
+    throw new FileError('ambiguousSheet', {sheetNames});
+  }
+  return candidates[0];
+}
+
+function parseWorkbook(job: ImportJob): ParsedFile {
+  const sheets = readWorkbook(job.file.content);
+  let sheet: Sheet | undefined;
+  const parsedFile = catchFileError(() => {
+    sheet = selectSheet(sheets, job);
+    return parseRows(sheet.rows, job);
+  });
+  const sheetNames = sheets.map(({name}) => name);
+  return {...parsedFile, layout: {...parsedFile.layout, sheetNames, sheet: sheet?.name ?? null}};
+}
+
+/** Reads and validates a whole file. It is synchronous and slow, so it runs in the parser process. */
+export function parseImportFile(job: ImportJob): ParsedFile {
+  const {fileName, content} = job.file;
+  const extension = path.extname(fileName).toLowerCase();
+  return catchFileError(() => {
+    if (extension === '.xlsx') {
+      return parseWorkbook(job);
+    }
+    if (TEXT_EXTENSIONS.includes(extension)) {
+      return parseRows(readCsv(content, job.resource), job);
+    }
+    throw new FileError('unsupportedFormat', {value: fileName});
+  });
+}
