@@ -8,6 +8,7 @@ import {createKeepAwakeStandIn, type KeepAwakeStandIn} from './keepAwake';
 import {createMemoryKeychain} from './keychain';
 import {createLocationStandIn} from './location';
 import {createNetworkStandIn, type NetworkStandIn} from './network';
+import {createNotificationsStandIn, type NotificationsStandIn} from './notifications';
 import {unsupportedPasskeys} from './passkeys';
 import {createPermissionsStandIn, type PermissionsStandIn} from './permissions';
 import {createPhotoPickerStandIn} from './photoPicker';
@@ -19,6 +20,7 @@ export interface StandIns extends DeviceCapabilities, BarcodeCameraStandIn {
   haptics: HapticsStandIn;
   keepAwake: KeepAwakeStandIn;
   network: NetworkStandIn;
+  notifications: NotificationsStandIn;
   permissions: PermissionsStandIn;
   scanFeedback: ScanFeedbackStandIn;
 }
@@ -54,6 +56,7 @@ export function createStandIns({apiUrl, clock, sql}: StandInOptions): StandIns {
     keychain: createMemoryKeychain(),
     location: createLocationStandIn(),
     network,
+    notifications: createNotificationsStandIn(clock),
     passkeys: unsupportedPasskeys,
     permissions: createPermissionsStandIn(),
     photoPicker: createPhotoPickerStandIn(),

@@ -7,6 +7,7 @@ import type {FileStore} from './FileStore';
 import type {KeepAwake} from './KeepAwake';
 import type {LocationProvider} from './Location';
 import type {HttpTransport, NetworkMonitor} from './Network';
+import type {Notifications} from './Notifications';
 import type {Passkeys} from './Passkeys';
 import type {Permissions} from './Permissions';
 import type {PhotoPicker} from './PhotoPicker';
@@ -53,6 +54,7 @@ export interface DeviceCapabilities {
   keychain: Keychain;
   location: LocationProvider;
   network: NetworkMonitor;
+  notifications: Notifications;
   passkeys: Passkeys;
   permissions: Permissions;
   photoPicker: PhotoPicker;

@@ -1,6 +1,7 @@
 import {Kysely, sql} from 'kysely';
 import type {SqlExecutor} from '../capabilities/SqlExecutor';
 import {createDialect} from './dialect';
+import {ALERT_STATEMENTS} from './migrations/alerts';
 import {CHALK_STATEMENTS} from './migrations/chalk';
 import {CORE_STATEMENTS} from './migrations/core';
 import {ENTRY_STATEMENTS} from './migrations/entry';
@@ -8,7 +9,13 @@ import {REFERENCE_STATEMENTS} from './migrations/reference';
 import type {Database} from './schema';
 
 /** `user_version` counts the applied entries. A released entry never changes; append a new one. */
-const MIGRATIONS = [CORE_STATEMENTS, REFERENCE_STATEMENTS, CHALK_STATEMENTS, ENTRY_STATEMENTS];
+const MIGRATIONS = [
+  CORE_STATEMENTS,
+  REFERENCE_STATEMENTS,
+  CHALK_STATEMENTS,
+  ENTRY_STATEMENTS,
+  ALERT_STATEMENTS,
+];
 
 async function migrateDatabase(transaction: Database): Promise<void> {
   const {rows} = await sql<{user_version: number}>`pragma user_version`.execute(transaction);

@@ -1,9 +1,9 @@
-import type {Vehicle} from '@curbmark/domain/plate';
+import type {PlateQuery} from '@curbmark/domain/plateRecords';
 import type {Verdict} from '@curbmark/domain/plateStatus';
 import type {Generated} from 'kysely';
 import type {Database} from './schema';
 
-export interface PlateCheckRecord extends Vehicle {
+export interface PlateCheckRecord extends PlateQuery {
   shiftId: string;
   verdict: Verdict;
   isScofflaw: boolean;
@@ -23,10 +23,10 @@ export async function insertPlateCheck(database: Database, check: PlateCheckReco
 }
 
 export async function updatePlateCheck(database: Database, check: PlateCheckRecord): Promise<void> {
-  const {verdict, isScofflaw, shiftId, plate, state, checkedAt} = check;
+  const {verdict, isScofflaw, zoneId, spaceNumber, shiftId, plate, state, checkedAt} = check;
   await database
     .updateTable('plateChecks')
-    .set({verdict, isScofflaw: Number(isScofflaw)})
+    .set({verdict, isScofflaw: Number(isScofflaw), zoneId, spaceNumber})
     .where(eb => eb.and({shiftId, plate, state, checkedAt}))
     .execute();
 }

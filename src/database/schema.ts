@@ -1,4 +1,5 @@
 import type {Kysely} from 'kysely';
+import type {AlertTable} from './alerts';
 import type {AppStateTable} from './appState';
 import type {LocalChalkMarkTable} from './chalkMarks';
 import type {LocalScanTable} from './localScans';
@@ -9,6 +10,7 @@ import type {ReferenceTables} from './referenceTables';
 import type {ShiftTable} from './shifts';
 
 export interface Tables extends ReferenceTables {
+  alerts: AlertTable;
   appState: AppStateTable;
   localChalkMarks: LocalChalkMarkTable;
   localScans: LocalScanTable;

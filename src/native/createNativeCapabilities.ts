@@ -10,6 +10,7 @@ import {keepAwake} from './keepAwake';
 import {keychain} from './keychain';
 import {createLocationProvider} from './location';
 import {createHttpTransport, network} from './network';
+import {createNotifications} from './notifications';
 import {passkeys} from './passkeys';
 import {permissions} from './permissions';
 import {photoPicker} from './photoPicker';
@@ -29,6 +30,7 @@ export function createNativeCapabilities(): DeviceCapabilities {
     keychain,
     location: createLocationProvider(),
     network,
+    notifications: createNotifications(),
     passkeys,
     permissions,
     photoPicker,

@@ -10,6 +10,9 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import type {IconName} from '../components/Icon';
 import {useColors} from '../context/ThemeContext';
 import {useSession} from '../hooks/useSession';
+import {AlertsScreen} from '../screens/Alerts/AlertsScreen';
+import {useAlertBadgeOptions} from '../screens/Alerts/useAlertBadgeOptions';
+import {usePatrolNotifications} from '../screens/Alerts/usePatrolNotifications';
 import {EntryScreen} from '../screens/Entry/EntryScreen';
 import {MoreScreen} from '../screens/More/MoreScreen';
 import {PatrolScreen} from '../screens/Patrol/PatrolScreen';
@@ -39,6 +42,8 @@ export function HomeTabs(): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const canPatrol = PATROL_ROLES.includes(useSession().officer.role);
+  const alertBadgeOptions = useAlertBadgeOptions();
+  usePatrolNotifications(canPatrol);
 
   return (
     <Tabs.Navigator
@@ -66,6 +71,14 @@ export function HomeTabs(): ReactElement {
             name="Tickets"
             component={TicketsScreen}
             options={createTabOptions(t('tickets.title'), 'receipt-text-outline', 'receipt-text')}
+          />
+          <Tabs.Screen
+            name="Alerts"
+            component={AlertsScreen}
+            options={{
+              ...createTabOptions(t('alerts.title'), 'bell-outline', 'bell'),
+              ...alertBadgeOptions,
+            }}
           />
         </>
       )}

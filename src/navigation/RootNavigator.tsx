@@ -9,11 +9,14 @@ import type {RootState} from '../redux/createStore';
 import {selectHasOpenShift} from '../redux/slices/shiftSlice';
 import {ViolationCodeFormScreen} from '../screens/Admin/ViolationCodes/ViolationCodeFormScreen';
 import {ViolationCodesScreen} from '../screens/Admin/ViolationCodes/ViolationCodesScreen';
+import {PlateSearchScreen} from '../screens/Alerts/PlateSearchScreen';
 import {SignInScreen} from '../screens/Auth/SignInScreen';
 import {OffShiftMenuScreen} from '../screens/More/OffShiftMenuScreen';
 import {PasskeysScreen} from '../screens/More/PasskeysScreen';
 import {SettingsScreen} from '../screens/More/SettingsScreen';
 import {SyncStatusScreen} from '../screens/More/SyncStatusScreen';
+import {ChalkScreen} from '../screens/Patrol/Chalk/ChalkScreen';
+import {ChalkTimersScreen} from '../screens/Patrol/ChalkTimers/ChalkTimersScreen';
 import {PhotoViewerScreen} from '../screens/Photos/PhotoViewerScreen';
 import {ShiftStartScreen} from '../screens/Shift/ShiftStartScreen';
 import {IssueTicketScreen} from '../screens/Tickets/IssueTicketScreen';
@@ -41,11 +44,14 @@ export function RootNavigator(): ReactElement {
         <Stack.Navigator
           initialRouteName={firstRoute}
           screenOptions={{headerShown: false, cardStyle: styles.card}}>
+          <Stack.Screen name="Chalk" component={ChalkScreen} />
+          <Stack.Screen name="ChalkTimers" component={ChalkTimersScreen} />
           <Stack.Screen name="Home" component={HomeTabs} />
           <Stack.Screen name="IssueTicket" component={IssueTicketScreen} />
           <Stack.Screen name="OffShiftMenu" component={OffShiftMenuScreen} />
           <Stack.Screen name="Passkeys" component={PasskeysScreen} />
           <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
+          <Stack.Screen name="PlateSearch" component={PlateSearchScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="ShiftStart" component={ShiftStartScreen} />
           <Stack.Screen name="SignIn" component={SignInScreen} />

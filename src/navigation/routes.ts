@@ -9,11 +9,14 @@ export type HomeTabParams = {
   /** With a `vehicle`, Patrol checks that plate. */
   Patrol: {vehicle?: Vehicle} | undefined;
   Tickets: undefined;
+  Alerts: undefined;
   Entry: undefined;
   More: undefined;
 };
 
 export type RootStackParams = {
+  Chalk: {vehicle: Vehicle};
+  ChalkTimers: undefined;
   Home: NavigatorScreenParams<HomeTabParams> | undefined;
   Import: {
     resource: 'violation-codes' | 'permits' | 'scofflaw-entries' | 'passes';
@@ -26,6 +29,7 @@ export type RootStackParams = {
   OffShiftMenu: undefined;
   Passkeys: undefined;
   PhotoViewer: {photoIds: string[]; initialIndex: number};
+  PlateSearch: {initialText: string};
   Settings: undefined;
   ShiftStart: undefined;
   SignIn: undefined;

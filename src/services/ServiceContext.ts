@@ -10,6 +10,7 @@ import type {ServerClock} from './sync/serverClock';
 /** What a write changed. Each topic is also an RTK Query tag. */
 export const CHANGE_TOPICS = [
   ...REFERENCE_LIST_NAMES,
+  'alerts',
   'localChalkMarks',
   'localScans',
   'localTickets',

@@ -1,14 +1,21 @@
 import {createApiClient} from '../api/apiClient';
 import type {DeviceCapabilities} from '../capabilities/DeviceCapabilities';
 import {openDatabase} from '../database/openDatabase';
+import {createAlertService, type AlertService} from './alerts/alertService';
 import {createAuthService, type AuthService} from './auth/authService';
 import {createPasskeyService, type PasskeyService} from './auth/passkeyService';
 import {loadSessionStore} from './auth/sessionStore';
+import {createChalkReminders, type ChalkReminders} from './chalk/chalkReminders';
 import {createChalkService, type ChalkService} from './chalk/chalkService';
 import {createEntryService, type EntryService} from './entry/entryService';
+import {
+  createNotificationService,
+  type NotificationService,
+} from './notifications/notificationService';
 import {createEmitter, createObservable} from './observableValue';
 import {createPhotoService, type PhotoService} from './photos/photoService';
 import {createPlateCheckService, type PlateCheckService} from './plateCheck/plateCheckService';
+import {createPlateSearchService, type PlateSearchService} from './plateSearch/plateSearchService';
 import {loadPreferenceService, type PreferenceService} from './preferences/preferenceService';
 import {loadReferenceService, type ReferenceService} from './reference/referenceService';
 import type {ServiceContext} from './ServiceContext';
@@ -19,12 +26,16 @@ import {createSyncService, type SyncService} from './sync/syncService';
 import {createTicketService, type TicketService} from './tickets/ticketService';
 
 export interface Services extends ServiceContext {
+  alertService: AlertService;
   authService: AuthService;
   passkeyService: PasskeyService;
+  chalkReminders: ChalkReminders;
   chalkService: ChalkService;
+  notificationService: NotificationService;
   photoService: PhotoService;
   entryService: EntryService;
   plateCheckService: PlateCheckService;
+  plateSearchService: PlateSearchService;
   preferenceService: PreferenceService;
   referenceService: ReferenceService;
   shiftService: ShiftService;
@@ -63,27 +74,41 @@ export async function createServices(capabilities: DeviceCapabilities): Promise<
   const core = {...context, preferenceService, referenceService, shiftStore, syncService};
 
   const authService = createAuthService(core);
-  const chalkService = createChalkService(core);
   const photoService = createPhotoService(core);
   const entryService = createEntryService(core);
   const passkeyService = createPasskeyService(core, authService);
   const plateCheckService = createPlateCheckService(core);
+  const plateSearchService = createPlateSearchService(core);
+  const notificationService = createNotificationService(core);
+  const alertService = createAlertService(core, plateCheckService, notificationService);
+  const chalkService = createChalkService(core, plateCheckService);
+  const chalkReminders = createChalkReminders(core, notificationService);
   const shiftService = createShiftService(core);
   const ticketService = createTicketService(core);
 
+  const stopNotifications = notificationService.startListening();
+  const stopAlerts = alertService.startListening();
+  const stopChalkReminders = chalkReminders.startListening();
   syncService.startSync();
   return {
     ...core,
+    alertService,
     authService,
     passkeyService,
+    chalkReminders,
     chalkService,
+    notificationService,
     photoService,
     entryService,
     plateCheckService,
+    plateSearchService,
     shiftService,
     ticketService,
     stopServices() {
       removeNetworkListener();
+      stopAlerts();
+      stopChalkReminders();
+      stopNotifications();
       syncService.stopSync();
     },
   };

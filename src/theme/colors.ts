@@ -13,6 +13,8 @@ const FIXED_COLORS = {
   /** Plates and printed paper are white objects in the dark theme too. */
   paper: '#FFFFFF',
   ink: '#0F172A',
+  valveStem: '#2563EB',
+  wheelHub: '#94A3B8',
   cameraBackground: '#0B1320',
   scrim: 'rgba(11, 19, 32, 0.6)',
 };
@@ -35,6 +37,8 @@ export const LIGHT_COLORS = {
   dangerTint: '#FEE2E2',
   neutral: '#566175',
   neutralTint: '#E2E8F0',
+  tire: '#1E293B',
+  wheelRim: '#E2E8F0',
 };
 
 export type Colors = typeof LIGHT_COLORS;
@@ -58,6 +62,8 @@ export const DARK_COLORS: Colors = {
   dangerTint: '#45161A',
   neutral: '#A3B1C6',
   neutralTint: '#2E3B52',
+  tire: '#060B14',
+  wheelRim: '#CBD5E1',
 };
 
 /** A foreground colour that has a matching `${tone}Tint` background. */

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {ClockSection} from './ClockSection';
 import type {SectionProps} from './controls';
 import {DeviceSection} from './DeviceSection';
+import {NotificationsSection} from './NotificationsSection';
 import {PassSection} from './PassSection';
 import {SignInSection} from './SignInSection';
 
@@ -12,6 +13,7 @@ export function DevPanel({device}: SectionProps): ReactElement {
       <DeviceSection device={device} />
       <PassSection device={device} />
       <ClockSection device={device} />
+      <NotificationsSection device={device} />
     </>
   );
 }

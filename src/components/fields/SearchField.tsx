@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {IconButton} from '../IconButton';
-import {TextField} from './TextField';
+import {TextField, type TextFieldProps} from './TextField';
 
-interface Props {
+interface Props extends Pick<TextFieldProps, 'autoCapitalize' | 'autoFocus' | 'variant'> {
   placeholder: string;
   value: string;
   onChangeText(text: string): void;

@@ -9,8 +9,8 @@ interface Props {
 }
 
 /**
- * Asks before Back discards a form. After a save, leave with `navigation.pop()` or
- * `navigation.replace()`, which do not ask.
+ * Asks before Back or a pressed notification discards a form. After a save, leave with
+ * `navigation.pop()` or `navigation.replace()`, which do not ask.
  */
 export function DiscardChangesGuard({hasChanges, onDiscard}: Props): ReactElement | null {
   const {t} = useTranslation();
@@ -18,7 +18,7 @@ export function DiscardChangesGuard({hasChanges, onDiscard}: Props): ReactElemen
   const [backAction, setBackAction] = useState<NavigationAction | null>(null);
 
   usePreventRemove(hasChanges, ({data: {action}}) => {
-    if (action.type === 'GO_BACK') {
+    if (action.type === 'GO_BACK' || action.type === 'NAVIGATE') {
       setBackAction(action);
     } else {
       navigation.dispatch(action);

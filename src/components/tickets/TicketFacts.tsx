@@ -5,6 +5,7 @@ import {useFormatter} from '../../context/LocaleContext';
 import {joinParts} from '../../i18n/joinParts';
 import {ListRow} from '../ListRow';
 import {RowGroup} from '../RowGroup';
+import {ChalkEvidenceRow} from './ChalkEvidenceRow';
 
 const VEHICLE_FIELDS = ['vin', 'registrationExpiry', 'bodyType', 'plateType'] as const;
 
@@ -45,6 +46,7 @@ export function TicketFacts({ticket, origin}: Props): ReactElement {
       {vehicleName || vehicleDetails ? (
         <ListRow icon="car" title={vehicleName || t('tickets.vehicle')} subtitle={vehicleDetails} />
       ) : null}
+      {ticket.chalkEvidence && <ChalkEvidenceRow evidence={ticket.chalkEvidence} />}
       {ticket.notes ? (
         <ListRow icon="note-text" title={t('common.notes')} subtitle={ticket.notes} />
       ) : null}

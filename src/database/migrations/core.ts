@@ -55,6 +55,8 @@ export const CORE_STATEMENTS = [
     shiftId text not null,
     plate text not null,
     state text not null,
+    zoneId text not null,
+    spaceNumber text,
     verdict text not null,
     isScofflaw integer not null,
     checkedAt text not null

@@ -1,4 +1,5 @@
 export {default as admin} from './admin.json';
+export {default as alerts} from './alerts.json';
 export {default as auth} from './auth.json';
 export {default as camera} from './camera.json';
 export {default as chalk} from './chalk.json';

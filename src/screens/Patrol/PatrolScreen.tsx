@@ -2,6 +2,7 @@ import {normalizePlate, vehicleSchema, type Vehicle} from '@curbmark/domain/plat
 import {useEffect, useEffectEvent, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {HomeHeader} from '../../components/HomeHeader';
+import {PlateSearchLink} from '../../components/PlateSearchLink';
 import {Screen} from '../../components/Screen';
 import {useServices} from '../../context/ServicesContext';
 import type {PlateCheckRecord} from '../../database/plateChecks';
@@ -11,6 +12,7 @@ import {useSchemaForm} from '../../hooks/useSchemaForm';
 import {useShift} from '../../hooks/useShift';
 import type {TabProps} from '../../navigation/routes';
 import {selectSettings} from '../../redux/slices/syncSlice';
+import {ChalkTimersCard} from './ChalkTimers/ChalkTimersCard';
 import {PlateEntry} from './components/PlateEntry';
 import {PlateResult} from './components/PlateResult';
 import {RecentChecks} from './components/RecentChecks';
@@ -74,6 +76,11 @@ export function PatrolScreen({navigation, route}: TabProps<'Patrol'>): ReactElem
         check
           ? [
               {
+                label: t('chalk.title'),
+                variant: 'secondary',
+                onPress: () => navigation.navigate('Chalk', {vehicle}),
+              },
+              {
                 label: t('tickets.issueTicket'),
                 variant: check.verdict === 'legal' ? 'secondary' : 'primary',
                 onPress: () =>
@@ -102,6 +109,8 @@ export function PatrolScreen({navigation, route}: TabProps<'Patrol'>): ReactElem
       ) : (
         <>
           <ShiftSummary />
+          <ChalkTimersCard />
+          <PlateSearchLink initialText={vehicle.plate} />
           <RecentChecks onSelect={checkVehicle} />
         </>
       )}

@@ -22,6 +22,8 @@ import {enqueueRecord} from '../../database/outbox';
 import type {Database} from '../../database/schema';
 import type {CoreServices} from '../CoreServices';
 import {generateId} from '../generateId';
+import {runInBackground} from '../runInBackground';
+import type {PlateCheckService} from '../plateCheck/plateCheckService';
 import type {ChangeTopic} from '../ServiceContext';
 import {listChalkTimers, type ChalkTimer} from './chalkTimers';
 
@@ -62,8 +64,11 @@ export interface ChalkService {
   getLastLocationText(): Promise<string>;
 }
 
-export function createChalkService(core: CoreServices): ChalkService {
-  const {clock, database, sessionStore, shiftStore, syncService} = core;
+export function createChalkService(
+  core: CoreServices,
+  plateCheckService: PlateCheckService,
+): ChalkService {
+  const {changes, clock, database, sessionStore, shiftStore, syncService} = core;
 
   async function listVehicleTimers({plate, state}: Vehicle): Promise<ChalkTimer[]> {
     const timers = await listChalkTimers(core, {plates: [plate]});
@@ -105,6 +110,18 @@ export function createChalkService(core: CoreServices): ChalkService {
       clearMarks(transaction, allMarks),
     );
   }
+
+  async function storeServerMarks(marks: ChalkMark[]): Promise<void> {
+    for (const mark of marks) {
+      await saveLocalChalkMark(database, mark);
+      changes.emitEvent(['localChalkMarks']);
+    }
+  }
+
+  // In return-to-base mode, a plate lookup finds marks that the last download did not hold.
+  plateCheckService.serverSnapshots.addListener(({chalkMarks}) =>
+    runInBackground(storeServerMarks(chalkMarks)),
+  );
 
   return {
     clearTimer,

@@ -31,9 +31,13 @@ type ParkedVehicle = Omit<PlateQuery, 'zoneId'>;
 export interface PlateCheckService {
   /** Emits each check that the officer makes, and emits it again when its result changes. */
   checks: Emitter<PlateCheckRecord>;
+  /** Emits each response of the server. */
+  serverSnapshots: Emitter<PlateSnapshot>;
   /** Reads downloaded data. Throws until a download has completed. */
   getLocalRecords(lookup: PlateLookup): Promise<PlateSnapshot>;
   fetchServerRecords(query: PlateQuery): Promise<PlateSnapshot>;
+  /** The newest records that the phone has, without a request. */
+  getCachedRecords(query: PlateQuery): Promise<PlateSnapshot | undefined>;
   /** Evaluates `vehicle` on downloaded data and adds the check to the shift. */
   checkPlate(vehicle: Vehicle): Promise<PlateCheckRecord>;
   /** Stores a result that changed while the officer was looking at it. */
@@ -46,6 +50,7 @@ export interface PlateCheckService {
 export function createPlateCheckService(core: CoreServices): PlateCheckService {
   const {api, capabilities, changes, clock, database, referenceService, shiftStore} = core;
   const checks = createEmitter<PlateCheckRecord>();
+  const serverSnapshots = createEmitter<PlateSnapshot>();
   let lastResponse: {query: PlateQuery; snapshot: PlateSnapshot} | undefined;
 
   function isOnline(): boolean {
@@ -89,6 +94,7 @@ export function createPlateCheckService(core: CoreServices): PlateCheckService {
     const {serverTime, ...records} = plateStatusResponseSchema.parse(data);
     await clock.recordServerTime(serverTime, sentAt);
     lastResponse = {query, snapshot: {...records, cachedAt: serverTime}};
+    serverSnapshots.emitEvent(lastResponse.snapshot);
     return lastResponse.snapshot;
   }
 
@@ -112,16 +118,17 @@ export function createPlateCheckService(core: CoreServices): PlateCheckService {
 
   return {
     checks,
+    serverSnapshots,
     getLocalRecords,
     fetchServerRecords,
+    getCachedRecords,
     async checkPlate({plate, state}) {
       const query = createQuery({plate, state, spaceNumber: null});
       const needsServer = !hasLocalRecords() && isOnline();
       const snapshot = await (needsServer ? fetchServerRecords(query) : getLocalRecords(query));
       const now = clock.getCurrentTime();
       const check = {
-        plate,
-        state,
+        ...query,
         shiftId: shiftStore.requireOpenShift().id,
         verdict: evaluateSnapshot(snapshot, query, now).verdict,
         isScofflaw: snapshot.scofflawEntry !== null,

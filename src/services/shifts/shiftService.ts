@@ -1,5 +1,6 @@
 import type {Zone} from '@curbmark/domain/reference';
 import type {SyncMode} from '@curbmark/domain/shift';
+import {countChalkMarks} from '../../database/chalkMarks';
 import {getTicketTotals} from '../../database/localTickets';
 import {enqueueRecord} from '../../database/outbox';
 import {countPlateChecks} from '../../database/plateChecks';
@@ -10,6 +11,7 @@ import {generateId} from '../generateId';
 export interface ShiftCounters {
   checkCount: number;
   ticketCount: number;
+  chalkCount: number;
 }
 
 export interface ShiftService {
@@ -69,6 +71,7 @@ export function createShiftService(core: CoreServices): ShiftService {
       return {
         checkCount: await countPlateChecks(database, shiftId),
         ticketCount: (await getTicketTotals(database, {shiftId})).issuedCount,
+        chalkCount: await countChalkMarks(database, shiftId),
       };
     },
   };

@@ -5,6 +5,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ListRow} from '../../../components/ListRow';
 import {usePlateCheckText} from '../../../components/plateCheck/usePlateCheckText';
+import {PlateText} from '../../../components/PlateText';
 import {StatusPill} from '../../../components/StatusPill';
 import {useFormatter} from '../../../context/LocaleContext';
 import {useShift} from '../../../hooks/useShift';
@@ -12,7 +13,15 @@ import {useTimeZone} from '../../../hooks/useTimeZone';
 import {joinParts} from '../../../i18n/joinParts';
 import {PHASE_TONES} from './phaseTones';
 
-export function PermitRow({permit, now}: {permit: Permit; now: Date}): ReactElement {
+interface Props {
+  permit: Permit;
+  now: Date;
+  /** For a list that holds several vehicles. */
+  isPlateShown?: boolean;
+  onPress?(): void;
+}
+
+export function PermitRow({permit, now, isPlateShown, onPress}: Props): ReactElement {
   const {t} = useTranslation();
   const {formatDate} = useFormatter();
   const {getPermitName, getZoneName} = usePlateCheckText(now);
@@ -26,8 +35,15 @@ export function PermitRow({permit, now}: {permit: Permit; now: Date}): ReactElem
     <ListRow
       icon="card-account-details"
       tone={tone}
-      title={getPermitName(permit)}
+      title={
+        isPlateShown ? (
+          <PlateText plate={permit.plate} state={permit.state} />
+        ) : (
+          getPermitName(permit)
+        )
+      }
       subtitle={joinParts([
+        isPlateShown && getPermitName(permit),
         joinParts(permit.zoneIds.map(getZoneName), ', '),
         phase === 'upcoming' && t('patrol.permit.from', {date: formatDate(permit.validFrom)}),
         phase !== 'upcoming' &&
@@ -35,6 +51,7 @@ export function PermitRow({permit, now}: {permit: Permit; now: Date}): ReactElem
           t('patrol.permit.through', {date: formatDate(permit.validTo)}),
       ])}
       trailing={<StatusPill label={label} tone={tone} />}
+      onPress={onPress}
     />
   );
 }

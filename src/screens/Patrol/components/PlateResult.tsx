@@ -45,9 +45,9 @@ export function PlateResult({
   const reportChange = useEffectEvent(onCheckChange);
   useEffect(() => {
     if (isFocused && verdict && (verdict !== check.verdict || isScofflaw !== check.isScofflaw)) {
-      reportChange({...check, verdict, isScofflaw});
+      reportChange({...check, verdict, isScofflaw, zoneId: zone.id, spaceNumber});
     }
-  }, [check, isFocused, isScofflaw, verdict]);
+  }, [check, isFocused, isScofflaw, spaceNumber, verdict, zone.id]);
 
   return (
     <QueryView query={{...query, data: result}}>
@@ -67,7 +67,7 @@ export function PlateResult({
               <WarningBanner key={index} warning={warning} plate={vehicle.plate} now={now} />
             ),
           )}
-          <VehicleRecords records={records} now={now} />
+          <VehicleRecords vehicle={vehicle} records={records} now={now} />
         </>
       )}
     </QueryView>

@@ -1,32 +1,38 @@
+import type {Vehicle} from '@curbmark/domain/plate';
 import type {PlateRecords} from '@curbmark/domain/plateRecords';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText} from '../../../components/AppText';
 import {RowGroup} from '../../../components/RowGroup';
 import {joinParts} from '../../../i18n/joinParts';
+import {useListVehicleTimersQuery} from '../../../redux/endpoints/chalkEndpoints';
+import {ChalkMarkRow} from '../ChalkTimers/ChalkMarkRow';
 import {PermitRow} from './PermitRow';
 import {PriorTicketsRow} from './PriorTicketsRow';
 import {SessionRow} from './SessionRow';
 
 interface Props {
+  vehicle: Vehicle;
   records: PlateRecords;
   now: Date;
 }
 
 /** One row per record, then a line that names the records that the vehicle does not have. */
-export function VehicleRecords({records, now}: Props): ReactElement {
+export function VehicleRecords({vehicle, records, now}: Props): ReactElement {
   const {t} = useTranslation();
-  const {sessions, permits, scofflawEntry, chalkMarks} = records;
+  const {sessions, permits, scofflawEntry} = records;
+  const {data: chalkTimers} = useListVehicleTimersQuery(vehicle);
   const tickets = records.tickets.filter(ticket => ticket.status === 'issued');
 
   const rows = [
     ...sessions.map(session => <SessionRow key={session.id} session={session} now={now} />),
     ...permits.map(permit => <PermitRow key={permit.id} permit={permit} now={now} />),
+    ...(chalkTimers ?? []).map(timer => <ChalkMarkRow key={timer.id} timer={timer} now={now} />),
     ...(tickets.length > 0 ? [<PriorTicketsRow key="tickets" tickets={tickets} />] : []),
   ];
   const absentRecords = joinParts([
     !scofflawEntry && t('patrol.noScofflawRecord'),
-    chalkMarks.length === 0 && t('patrol.noChalkMark'),
+    chalkTimers?.length === 0 && t('patrol.noChalkMark'),
     tickets.length === 0 && t('patrol.noPriorTickets'),
   ]);
 
