@@ -61,8 +61,8 @@ export async function startBrowserSession(): Promise<BrowserSession> {
     backend,
     openDevice: () => openAppPage(browser, previewUrl, backend.mailCatcher),
     async stopSession() {
-      await stopPreview();
       await browser.close();
+      await stopPreview();
       await controlServer.close();
       await backend.stopBackend();
     },

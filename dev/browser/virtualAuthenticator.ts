@@ -1,0 +1,16 @@
+import type {AppPage} from './appPage';
+
+/** Gives the phone a platform authenticator that approves every prompt. */
+export async function addVirtualAuthenticator({page}: AppPage): Promise<void> {
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('WebAuthn.enable');
+  await devTools.send('WebAuthn.addVirtualAuthenticator', {
+    options: {
+      protocol: 'ctap2',
+      transport: 'internal',
+      hasResidentKey: true,
+      hasUserVerification: true,
+      isUserVerified: true,
+    },
+  });
+}
