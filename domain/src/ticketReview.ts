@@ -2,7 +2,7 @@ import {z} from 'zod';
 import {createTextSchema, idSchema, instantSchema} from './fields';
 import {parkingSessionSchema} from './parkingSession';
 import {paymentSchema} from './payment';
-import {reportSchema} from './report';
+import {REPORT_STATUSES, reportSchema} from './report';
 import {REVIEW_FLAGS, storedTicketSchema} from './ticket';
 
 const reviewFlagsSchema = z.array(z.enum(REVIEW_FLAGS));
@@ -51,9 +51,6 @@ export const reportPageSchema = z.object({
   cursor: z.string().nullable(),
 });
 export type ReportPage = z.infer<typeof reportPageSchema>;
-
-export const REPORT_STATUSES = ['booted', 'released', 'towed'] as const;
-export type ReportStatus = (typeof REPORT_STATUSES)[number];
 
 export const reportSearchSchema = z
   .object({

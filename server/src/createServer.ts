@@ -23,6 +23,7 @@ import {registerImportRoutes} from './imports/routes';
 import {registerOfficerRoutes} from './officers/routes';
 import {registerPasskeyRoutes} from './passkeys/routes';
 import {registerChalkRoutes} from './patrol/chalkRoutes';
+import {registerReportRoutes} from './patrol/reportRoutes';
 import {registerPhotoRoutes} from './photos/routes';
 import {registerPaymentRoutes} from './payments/routes';
 import {registerPlateReadRoutes} from './plateReads/routes';
@@ -67,6 +68,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
   registerPlateReadRoutes(server, dependencies);
   registerPlateStatusRoute(server, dependencies);
   registerReferenceRoutes(server, dependencies);
+  registerReportRoutes(server, dependencies);
   registerReviewRoutes(server, dependencies);
   registerSettingsRoutes(server, dependencies);
   registerShiftRoutes(server, dependencies);

@@ -5,6 +5,7 @@ import {ALERT_STATEMENTS} from './migrations/alerts';
 import {CHALK_STATEMENTS} from './migrations/chalk';
 import {CORE_STATEMENTS} from './migrations/core';
 import {ENTRY_STATEMENTS} from './migrations/entry';
+import {EVIDENCE_STATEMENTS} from './migrations/evidence';
 import {REFERENCE_STATEMENTS} from './migrations/reference';
 import type {Database} from './schema';
 
@@ -15,6 +16,7 @@ const MIGRATIONS = [
   CHALK_STATEMENTS,
   ENTRY_STATEMENTS,
   ALERT_STATEMENTS,
+  EVIDENCE_STATEMENTS,
 ];
 
 async function migrateDatabase(transaction: Database): Promise<void> {

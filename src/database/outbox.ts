@@ -2,7 +2,7 @@ import {sql, type Generated, type Selectable} from 'kysely';
 import type {Database} from './schema';
 
 export type OutboxKind =
-  'chalkMark' | 'photo' | 'plateRead' | 'scan' | 'shift' | 'ticket' | 'voidRequest';
+  'chalkMark' | 'photo' | 'plateRead' | 'report' | 'scan' | 'shift' | 'ticket' | 'voidRequest';
 
 export type SyncState = 'pending' | 'synced' | 'error';
 

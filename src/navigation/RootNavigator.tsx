@@ -18,6 +18,8 @@ import {SyncStatusScreen} from '../screens/More/SyncStatusScreen';
 import {ChalkScreen} from '../screens/Patrol/Chalk/ChalkScreen';
 import {ChalkTimersScreen} from '../screens/Patrol/ChalkTimers/ChalkTimersScreen';
 import {PhotoViewerScreen} from '../screens/Photos/PhotoViewerScreen';
+import {ReportDetailScreen} from '../screens/Reports/ReportDetailScreen';
+import {ReportScreen} from '../screens/Reports/ReportScreen';
 import {ShiftStartScreen} from '../screens/Shift/ShiftStartScreen';
 import {IssueTicketScreen} from '../screens/Tickets/IssueTicketScreen';
 import {TicketDetailScreen} from '../screens/Tickets/TicketDetailScreen';
@@ -52,6 +54,8 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="Passkeys" component={PasskeysScreen} />
           <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
           <Stack.Screen name="PlateSearch" component={PlateSearchScreen} />
+          <Stack.Screen name="Report" component={ReportScreen} />
+          <Stack.Screen name="ReportDetail" component={ReportDetailScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="ShiftStart" component={ShiftStartScreen} />
           <Stack.Screen name="SignIn" component={SignInScreen} />

@@ -1,5 +1,6 @@
 import type {Vehicle} from '@curbmark/domain/plate';
 import type {ViolationCode} from '@curbmark/domain/reference';
+import type {ReportDraft} from '@curbmark/domain/report';
 import type {TicketDraft} from '@curbmark/domain/ticket';
 import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
 import type {CompositeScreenProps, NavigatorScreenParams} from '@react-navigation/native';
@@ -30,6 +31,8 @@ export type RootStackParams = {
   Passkeys: undefined;
   PhotoViewer: {photoIds: string[]; initialIndex: number};
   PlateSearch: {initialText: string};
+  Report: {initialValues: Partial<ReportDraft> & Pick<ReportDraft, 'action'>};
+  ReportDetail: {reportId: string};
   Settings: undefined;
   ShiftStart: undefined;
   SignIn: undefined;

@@ -11,8 +11,10 @@ import type {ServerClock} from './sync/serverClock';
 export const CHANGE_TOPICS = [
   ...REFERENCE_LIST_NAMES,
   'alerts',
+  'drafts',
   'localChalkMarks',
   'localScans',
+  'localReports',
   'localTickets',
   'outbox',
   'plateChecks',

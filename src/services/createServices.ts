@@ -7,6 +7,7 @@ import {createPasskeyService, type PasskeyService} from './auth/passkeyService';
 import {loadSessionStore} from './auth/sessionStore';
 import {createChalkReminders, type ChalkReminders} from './chalk/chalkReminders';
 import {createChalkService, type ChalkService} from './chalk/chalkService';
+import {createDraftService, type DraftService} from './drafts/draftService';
 import {createEntryService, type EntryService} from './entry/entryService';
 import {
   createNotificationService,
@@ -18,6 +19,8 @@ import {createPlateCheckService, type PlateCheckService} from './plateCheck/plat
 import {createPlateSearchService, type PlateSearchService} from './plateSearch/plateSearchService';
 import {loadPreferenceService, type PreferenceService} from './preferences/preferenceService';
 import {loadReferenceService, type ReferenceService} from './reference/referenceService';
+import {createReportService, type ReportService} from './reports/reportService';
+import {startRetentionService, type RetentionService} from './retention/retentionService';
 import type {ServiceContext} from './ServiceContext';
 import {createShiftService, type ShiftService} from './shifts/shiftService';
 import {loadShiftStore, type ShiftStore} from './shifts/shiftStore';
@@ -33,11 +36,14 @@ export interface Services extends ServiceContext {
   chalkService: ChalkService;
   notificationService: NotificationService;
   photoService: PhotoService;
+  draftService: DraftService;
   entryService: EntryService;
   plateCheckService: PlateCheckService;
   plateSearchService: PlateSearchService;
   preferenceService: PreferenceService;
   referenceService: ReferenceService;
+  reportService: ReportService;
+  retentionService: RetentionService;
   shiftService: ShiftService;
   shiftStore: ShiftStore;
   syncService: SyncService;
@@ -75,6 +81,7 @@ export async function createServices(capabilities: DeviceCapabilities): Promise<
 
   const authService = createAuthService(core);
   const photoService = createPhotoService(core);
+  const draftService = createDraftService(core);
   const entryService = createEntryService(core);
   const passkeyService = createPasskeyService(core, authService);
   const plateCheckService = createPlateCheckService(core);
@@ -83,6 +90,8 @@ export async function createServices(capabilities: DeviceCapabilities): Promise<
   const alertService = createAlertService(core, plateCheckService, notificationService);
   const chalkService = createChalkService(core, plateCheckService);
   const chalkReminders = createChalkReminders(core, notificationService);
+  const reportService = createReportService(core);
+  const retentionService = startRetentionService(core);
   const shiftService = createShiftService(core);
   const ticketService = createTicketService(core);
 
@@ -99,9 +108,12 @@ export async function createServices(capabilities: DeviceCapabilities): Promise<
     chalkService,
     notificationService,
     photoService,
+    draftService,
     entryService,
     plateCheckService,
     plateSearchService,
+    reportService,
+    retentionService,
     shiftService,
     ticketService,
     stopServices() {

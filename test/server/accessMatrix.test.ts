@@ -59,6 +59,7 @@ const EXPECTED_ACCESS = {
   'PUT /feeds/apds/sessions/{id}': 'F',
   'DELETE /feeds/apds/sessions/{id}': 'F',
   ...Object.fromEntries(IMPORT_RESOURCES.map(resource => [`POST /imports/${resource}`, 'SB'])),
+  'POST /reports': 'OS',
   'POST /shifts': 'OS',
   'POST /tickets': 'OS',
   'GET /tickets/{id}': 'OSB',

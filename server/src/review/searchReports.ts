@@ -1,5 +1,6 @@
 import {normalizePlate} from '@curbmark/domain/plate';
-import type {ReportPage, ReportSearch, ReportStatus} from '@curbmark/domain/ticketReview';
+import type {ReportStatus} from '@curbmark/domain/report';
+import type {ReportPage, ReportSearch} from '@curbmark/domain/ticketReview';
 import {sql, type RawBuilder} from 'kysely';
 import type {Database} from '../database/schema';
 import {createPage, type PageRequest} from './pagination';

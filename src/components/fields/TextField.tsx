@@ -13,6 +13,7 @@ export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'
   ref?: Ref<TextInput>;
   variant?: TextVariant;
   icon?: IconName;
+  leading?: ReactNode;
   /** Usually an IconButton. */
   trailing?: ReactNode;
 }
@@ -33,6 +34,7 @@ export function TextField({
   style,
   variant = 'input',
   icon,
+  leading,
   trailing,
   onFocus,
   onBlur,
@@ -48,6 +50,7 @@ export function TextField({
     <Field label={label} isLabelHidden={isLabelHidden} hint={hint} error={error} style={style}>
       <FieldBox hasError={Boolean(error)} isFocused={isFocused}>
         {icon && <Icon name={icon} color="textMuted" />}
+        {leading}
         <Input
           aria-label={label}
           placeholderTextColor={colors.textMuted}

@@ -2,6 +2,7 @@ import type {IssueContext, Ticket} from '@curbmark/domain/ticket';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormatter} from '../../context/LocaleContext';
+import {formatCoordinates} from '../../i18n/formatCoordinates';
 import {joinParts} from '../../i18n/joinParts';
 import {ListRow} from '../ListRow';
 import {RowGroup} from '../RowGroup';
@@ -17,7 +18,7 @@ interface Props {
 export function TicketFacts({ticket, origin}: Props): ReactElement {
   const {t} = useTranslation();
   const {formatDateTime} = useFormatter();
-  const {lat, lng, spaceNumber} = ticket;
+  const {spaceNumber} = ticket;
   const vehicleName = joinParts([ticket.colour, ticket.make], ' ');
   const vehicleDetails = joinParts(
     VEHICLE_FIELDS.map(name => ticket[name] && `${t(`tickets.fields.${name}`)}: ${ticket[name]}`),
@@ -40,7 +41,7 @@ export function TicketFacts({ticket, origin}: Props): ReactElement {
         subtitle={joinParts([
           origin.zoneName,
           spaceNumber && t('common.space', {spaceNumber}),
-          lat !== null && lng !== null && `${lat.toFixed(4)}, ${lng.toFixed(4)}`,
+          formatCoordinates(ticket),
         ])}
       />
       {vehicleName || vehicleDetails ? (

@@ -10,6 +10,7 @@ export {default as evidence} from './evidence.json';
 export {default as more} from './more.json';
 export {default as passkeys} from './passkeys.json';
 export {default as patrol} from './patrol.json';
+export {default as reports} from './reports.json';
 export {default as shift} from './shift.json';
 export {default as sync} from './sync.json';
 export {default as tickets} from './tickets.json';

@@ -5,7 +5,7 @@ export const {useGetShiftCountersQuery} = localApi.injectEndpoints({
   endpoints: build => ({
     getShiftCounters: build.query<ShiftCounters, string>({
       queryFn: callService(({shiftService}, shiftId) => shiftService.getShiftCounters(shiftId)),
-      providesTags: ['localChalkMarks', 'localTickets', 'plateChecks', 'tickets'],
+      providesTags: ['localChalkMarks', 'localReports', 'localTickets', 'plateChecks', 'tickets'],
     }),
   }),
 });

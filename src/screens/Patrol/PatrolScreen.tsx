@@ -13,6 +13,7 @@ import {useShift} from '../../hooks/useShift';
 import type {TabProps} from '../../navigation/routes';
 import {selectSettings} from '../../redux/slices/syncSlice';
 import {ChalkTimersCard} from './ChalkTimers/ChalkTimersCard';
+import {DraftBanner} from './components/DraftBanner';
 import {PlateEntry} from './components/PlateEntry';
 import {PlateResult} from './components/PlateResult';
 import {RecentChecks} from './components/RecentChecks';
@@ -81,6 +82,12 @@ export function PatrolScreen({navigation, route}: TabProps<'Patrol'>): ReactElem
                 onPress: () => navigation.navigate('Chalk', {vehicle}),
               },
               {
+                label: t('reports.bootOrTow'),
+                variant: 'secondary',
+                onPress: () =>
+                  navigation.navigate('Report', {initialValues: {...vehicle, action: 'boot'}}),
+              },
+              {
                 label: t('tickets.issueTicket'),
                 variant: check.verdict === 'legal' ? 'secondary' : 'primary',
                 onPress: () =>
@@ -98,6 +105,7 @@ export function PatrolScreen({navigation, route}: TabProps<'Patrol'>): ReactElem
         onSubmit={form.handleSubmit(values => checkVehicle(values))}
         onClear={clearCheck}
       />
+      <DraftBanner />
       {check ? (
         <PlateResult
           key={check.checkedAt}

@@ -1,6 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText} from '../../components/AppText';
+import {PhotoStrip} from '../../components/photos/PhotoStrip';
 import {QueryView} from '../../components/QueryView';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
@@ -46,6 +47,7 @@ export function TicketDetailScreen({route}: ScreenProps<'TicketDetail'>): ReactE
               <SyncStatePill syncState={ticket.syncState} />
             </TicketSummaryCard>
             <TicketFacts ticket={ticket} origin={ticket.issueContext} />
+            <PhotoStrip photoIds={ticket.photoIds} />
           </>
         )}
       </QueryView>

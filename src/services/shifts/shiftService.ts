@@ -1,6 +1,7 @@
 import type {Zone} from '@curbmark/domain/reference';
 import type {SyncMode} from '@curbmark/domain/shift';
 import {countChalkMarks} from '../../database/chalkMarks';
+import {countShiftReports} from '../../database/localReports';
 import {getTicketTotals} from '../../database/localTickets';
 import {enqueueRecord} from '../../database/outbox';
 import {countPlateChecks} from '../../database/plateChecks';
@@ -12,6 +13,7 @@ export interface ShiftCounters {
   checkCount: number;
   ticketCount: number;
   chalkCount: number;
+  reportCount: number;
 }
 
 export interface ShiftService {
@@ -72,6 +74,7 @@ export function createShiftService(core: CoreServices): ShiftService {
         checkCount: await countPlateChecks(database, shiftId),
         ticketCount: (await getTicketTotals(database, {shiftId})).issuedCount,
         chalkCount: await countChalkMarks(database, shiftId),
+        reportCount: await countShiftReports(database, shiftId),
       };
     },
   };

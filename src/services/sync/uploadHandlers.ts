@@ -1,5 +1,6 @@
 import {chalkMarkSchema} from '@curbmark/domain/chalk';
 import {plateReadSchema} from '@curbmark/domain/plateRead';
+import {reportSchema} from '@curbmark/domain/report';
 import {shiftSchema} from '@curbmark/domain/shift';
 import type {OutboxKind} from '../../database/outbox';
 import {uploadScan} from '../entry/scanRequests';
@@ -11,6 +12,7 @@ export const UPLOAD_HANDLERS: Record<OutboxKind, UploadHandler> = {
   chalkMark: createRecordUploader('/chalks', chalkMarkSchema),
   photo: uploadPhoto,
   plateRead: createRecordUploader('/plate-reads', plateReadSchema),
+  report: createRecordUploader('/reports', reportSchema),
   scan: uploadScan,
   shift: createRecordUploader('/shifts', shiftSchema),
   ticket: uploadTicket,
@@ -27,7 +29,11 @@ export interface UploadQueue {
 
 /** Queues upload independently, so a slow one never delays another. */
 export const UPLOAD_QUEUES: UploadQueue[] = [
-  {kinds: ['shift', 'ticket', 'voidRequest', 'chalkMark'], concurrency: 4, priority: 'high'},
+  {
+    kinds: ['shift', 'ticket', 'voidRequest', 'chalkMark', 'report'],
+    concurrency: 4,
+    priority: 'high',
+  },
   {kinds: ['photo'], concurrency: 2, priority: 'low'},
   {kinds: ['plateRead'], concurrency: 2, priority: 'low'},
   {kinds: ['scan'], concurrency: 2, priority: 'high'},

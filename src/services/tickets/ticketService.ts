@@ -8,6 +8,7 @@ import {
   type TicketDraft,
 } from '@curbmark/domain/ticket';
 import {defineStoredValue} from '../../database/appState';
+import {deleteDraft} from '../../database/drafts';
 import {
   findLocalTicket,
   getLocalTicket,
@@ -25,6 +26,7 @@ import type {Database} from '../../database/schema';
 import type {CoreServices} from '../CoreServices';
 import {ServiceError} from '../errors';
 import {generateId} from '../generateId';
+import {enqueuePhotos} from '../photos/photoUploads';
 import {applyServerStatus, enqueueTicket} from './ticketUploads';
 
 const storedTicketCounter = defineStoredValue('ticketCounter', 0);
@@ -82,6 +84,12 @@ export function createTicketService(core: CoreServices): TicketService {
       deviceId,
     });
     await enqueueTicket(transaction, ticket);
+    await enqueuePhotos(transaction, ticket.photoIds, {
+      authorId: officer.id,
+      label: ticket.number,
+      createdAt: ticket.issuedAt,
+    });
+    await deleteDraft(transaction, ticket.id);
   }
 
   async function voidOnServer(id: string, reason: string): Promise<void> {
@@ -94,7 +102,7 @@ export function createTicketService(core: CoreServices): TicketService {
 
   return {
     issueTicket(draft) {
-      return syncService.commitRecords(['localTickets'], async transaction => {
+      return syncService.commitRecords(['drafts', 'localTickets'], async transaction => {
         if (!(await findLocalTicket(transaction, {id: draft.id}))) {
           await insertTicket(transaction, draft);
         }

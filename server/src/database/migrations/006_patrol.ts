@@ -31,6 +31,7 @@ create table reports (
   lng double precision,
   location_text text,
   reported_at timestamptz not null,
+  released_by_id uuid references officers,
   released_at timestamptz,
   officer_id uuid not null references officers,
   device_id text not null references devices,

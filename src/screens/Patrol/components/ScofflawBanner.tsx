@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../../../components/Banner';
 import {useFormatter} from '../../../context/LocaleContext';
+import {ReportBootButton} from './ReportBootButton';
 
 export function ScofflawBanner({entry}: {entry: ScofflawEntry}): ReactElement {
   const {t} = useTranslation();
@@ -15,7 +16,8 @@ export function ScofflawBanner({entry}: {entry: ScofflawEntry}): ReactElement {
       message={t('patrol.scofflawDebt', {
         count: entry.unpaidCount,
         amount: formatAmount(entry.amountDue),
-      })}
-    />
+      })}>
+      <ReportBootButton entry={entry} />
+    </Banner>
   );
 }

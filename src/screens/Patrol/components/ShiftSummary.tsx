@@ -7,7 +7,7 @@ import {useCurrentTime} from '../../../hooks/useCurrentTime';
 import {useShift} from '../../../hooks/useShift';
 import {useGetShiftCountersQuery} from '../../../redux/endpoints/shiftEndpoints';
 
-const COUNTER_NAMES = ['checkCount', 'ticketCount', 'chalkCount'] as const;
+const COUNTER_NAMES = ['checkCount', 'ticketCount', 'chalkCount', 'reportCount'] as const;
 
 export function ShiftSummary(): ReactElement {
   const {t} = useTranslation();

@@ -6,10 +6,12 @@ import {AppText} from '../../../components/AppText';
 import {RowGroup} from '../../../components/RowGroup';
 import {joinParts} from '../../../i18n/joinParts';
 import {useListVehicleTimersQuery} from '../../../redux/endpoints/chalkEndpoints';
+import {useListVehicleReportsQuery} from '../../../redux/endpoints/reportEndpoints';
 import {ChalkMarkRow} from '../ChalkTimers/ChalkMarkRow';
 import {PermitRow} from './PermitRow';
 import {PriorTicketsRow} from './PriorTicketsRow';
 import {SessionRow} from './SessionRow';
+import {VehicleReportRow} from './VehicleReportRow';
 
 interface Props {
   vehicle: Vehicle;
@@ -21,10 +23,12 @@ interface Props {
 export function VehicleRecords({vehicle, records, now}: Props): ReactElement {
   const {t} = useTranslation();
   const {sessions, permits, scofflawEntry} = records;
+  const {data: reports = []} = useListVehicleReportsQuery(vehicle);
   const {data: chalkTimers} = useListVehicleTimersQuery(vehicle);
   const tickets = records.tickets.filter(ticket => ticket.status === 'issued');
 
   const rows = [
+    ...reports.map(report => <VehicleReportRow key={report.id} report={report} now={now} />),
     ...sessions.map(session => <SessionRow key={session.id} session={session} now={now} />),
     ...permits.map(permit => <PermitRow key={permit.id} permit={permit} now={now} />),
     ...(chalkTimers ?? []).map(timer => <ChalkMarkRow key={timer.id} timer={timer} now={now} />),

@@ -1,11 +1,14 @@
-import {ticketDraftSchema, type TicketDraft} from '@curbmark/domain/ticket';
+import {MAX_TICKET_PHOTOS, ticketDraftSchema, type TicketDraft} from '@curbmark/domain/ticket';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {PhotoField} from '../../../components/photos/PhotoField';
 import {Screen} from '../../../components/Screen';
 import {ScreenHeader} from '../../../components/ScreenHeader';
 import {DiscardChangesGuard} from '../../../components/sheets/DiscardChangesGuard';
 import {useServices} from '../../../context/ServicesContext';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
+import {useFormDraft} from '../../../hooks/useFormDraft';
+import {usePhotoInput} from '../../../hooks/usePhotoInput';
 import {useSchemaForm} from '../../../hooks/useSchemaForm';
 import {generateId} from '../../../services/generateId';
 import {TicketFields} from './TicketFields';
@@ -22,11 +25,18 @@ export function TicketEditor({initialValues, onIssued}: Props): ReactElement {
   // The form has one ID for its lifetime, so saving it twice makes one ticket.
   const [defaultValues] = useState(() => ({id: generateId(), ...initialValues}));
   const form = useSchemaForm(ticketDraftSchema, defaultValues);
+  const draft = useFormDraft('ticket', form, initialValues);
+  const photoInput = usePhotoInput({
+    draft,
+    photoIds: form.watch('photoIds'),
+    maxCount: MAX_TICKET_PHOTOS,
+    onChange: photoIds => form.setValue('photoIds', photoIds),
+  });
 
   const [saveTicket, isSaving] = useAsyncAction(
-    form.handleSubmit(async draft => {
-      await ticketService.issueTicket(draft);
-      onIssued(draft.id);
+    form.handleSubmit(async values => {
+      await ticketService.issueTicket({...values, ...draft.gps.coordinates});
+      onIssued(values.id);
     }),
   );
 
@@ -34,11 +44,18 @@ export function TicketEditor({initialValues, onIssued}: Props): ReactElement {
     <Screen
       header={<ScreenHeader title={t('tickets.issueTicket')} />}
       actions={[
-        {label: t('common.save'), icon: 'printer', onPress: saveTicket, isLoading: isSaving},
+        {
+          label: t('common.save'),
+          icon: 'printer',
+          onPress: saveTicket,
+          isLoading: isSaving,
+          isDisabled: photoInput.isBusy,
+        },
       ]}>
-      <TicketFields control={form.control} />
+      <TicketFields control={form.control} gpsStatus={draft.gps.status} />
+      <PhotoField input={photoInput} />
       <VehicleDetailFields control={form.control} />
-      <DiscardChangesGuard hasChanges={Object.keys(form.formState.dirtyFields).length > 0} />
+      <DiscardChangesGuard hasChanges={draft.hasChanges} onDiscard={draft.discardDraft} />
     </Screen>
   );
 }

@@ -2,32 +2,25 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FieldRow} from '../../../components/fields/FieldRow';
 import {FormTextField} from '../../../components/fields/FormTextField';
-import {StateField} from '../../../components/fields/StateField';
-import {CODE_INPUT_PROPS} from '../../../components/fields/TextField';
+import {LocationField} from '../../../components/fields/LocationField';
+import {VehicleFields} from '../../../components/fields/VehicleFields';
+import type {GpsReading} from '../../../hooks/useCoordinates';
+import {ColourField} from './ColourField';
 import type {TicketControl} from './TicketControl';
 import {ViolationField} from './ViolationField';
 
-export function TicketFields({control}: {control: TicketControl}): ReactElement {
+interface Props {
+  control: TicketControl;
+  gpsStatus: GpsReading['status'];
+}
+
+export function TicketFields({control, gpsStatus}: Props): ReactElement {
   const {t} = useTranslation();
   return (
     <>
-      <FieldRow weights={[2, 1]}>
-        <FormTextField
-          {...CODE_INPUT_PROPS}
-          control={control}
-          name="plate"
-          label={t('common.plate')}
-        />
-        <StateField control={control} name="state" />
-      </FieldRow>
+      <VehicleFields control={control} />
       <ViolationField control={control} />
-      <FormTextField
-        control={control}
-        name="locationText"
-        label={t('common.location')}
-        placeholder={t('common.locationPlaceholder')}
-        autoCapitalize="words"
-      />
+      <LocationField control={control} name="locationText" gpsStatus={gpsStatus} />
       <FieldRow>
         <FormTextField
           control={control}
@@ -35,7 +28,7 @@ export function TicketFields({control}: {control: TicketControl}): ReactElement 
           label={t('tickets.fields.make')}
           autoCapitalize="words"
         />
-        <FormTextField control={control} name="colour" label={t('tickets.fields.colour')} />
+        <ColourField control={control} />
       </FieldRow>
       <FormTextField
         control={control}
