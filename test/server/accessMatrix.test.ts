@@ -34,7 +34,12 @@ const EXPECTED_ACCESS = {
   'GET /officers': 'S',
   'PUT /officers/{id}': 'S',
   'PATCH /settings': 'S',
+  'GET /api-keys': 'S',
   'POST /api-keys': 'S',
+  'PATCH /api-keys/{id}': 'S',
+  'POST /api-keys/{id}/rotate': 'S',
+  'DELETE /api-keys/{id}': 'S',
+  'POST /reference/zones/{id}/feed-codes': 'SB',
   'GET /reference': 'AOS',
   ...Object.fromEntries(
     REFERENCE_RESOURCE_NAMES.flatMap(resource => [
@@ -67,6 +72,7 @@ const EXPECTED_ACCESS = {
   'POST /tickets/{id}/void-request': 'O',
   'GET /tickets': 'OSB',
   'GET /tickets/summary': 'SB',
+  'GET /tickets/{id}/review': 'SB',
   'POST /tickets/{id}/uphold': 'SB',
   'POST /tickets/{id}/payments': 'SB',
   'POST /tickets/{id}/payments/{paymentId}/reverse': 'SB',

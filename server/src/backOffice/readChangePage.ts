@@ -2,6 +2,7 @@ import {paymentSchema} from '@curbmark/domain/payment';
 import {reportSchema} from '@curbmark/domain/report';
 import {storedTicketSchema} from '@curbmark/domain/ticket';
 import {z} from 'zod';
+import {readInSnapshot} from '../database/readInSnapshot';
 import type {Database} from '../database/schema';
 import {
   findPageEndVersion,
@@ -67,8 +68,5 @@ export function readChangePage(
   since: ChangeCursor | undefined,
   now: Date,
 ): Promise<ChangePage> {
-  return database
-    .transaction()
-    .setIsolationLevel('repeatable read')
-    .execute(snapshot => readSnapshot(snapshot, since, now));
+  return readInSnapshot(database, snapshot => readSnapshot(snapshot, since, now));
 }

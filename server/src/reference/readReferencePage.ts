@@ -1,6 +1,7 @@
 import type {Role} from '@curbmark/domain/officer';
 import {REFERENCE_RESOURCES} from '@curbmark/domain/reference';
 import {getVisibleLists, type ReferencePage} from '@curbmark/domain/referencePage';
+import {readInSnapshot} from '../database/readInSnapshot';
 import type {Database} from '../database/schema';
 import {listStaleFeeds} from '../feeds/staleFeeds';
 import {getSettings} from '../settings/queries';
@@ -85,8 +86,5 @@ export function readReferencePage(
   database: Database,
   request: PageRequest,
 ): Promise<ReferencePage> {
-  return database
-    .transaction()
-    .setIsolationLevel('repeatable read')
-    .execute(snapshot => readSnapshot(snapshot, request));
+  return readInSnapshot(database, snapshot => readSnapshot(snapshot, request));
 }

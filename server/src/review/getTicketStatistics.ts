@@ -8,6 +8,7 @@ import {
 } from '@curbmark/domain/ticketStatistics';
 import {addCalendarDays, DAY_MS, getStartOfDate} from '@curbmark/domain/time';
 import {sql, type RawBuilder} from 'kysely';
+import {readInSnapshot} from '../database/readInSnapshot';
 import type {Database} from '../database/schema';
 import {HttpError} from '../http/errors';
 import {getEndOfDate} from './operatorCalendar';
@@ -103,19 +104,15 @@ export async function getTicketStatistics(
     start: getStartOfDate(range.from, timeZone),
     end: getEndOfDate(range.to, timeZone),
   };
-  // One snapshot, so that the three breakdowns add up to the same totals.
-  return database
-    .transaction()
-    .setIsolationLevel('repeatable read')
-    .execute(async snapshot => {
-      const byDay = await listTotalsByDay(snapshot, range, timeZone);
-      return {
-        ticketCount: byDay.reduce((count, day) => count + day.ticketCount, 0),
-        fineAmount: sumAmounts(byDay.map(day => day.fineAmount)),
-        paidAmount: sumAmounts(byDay.map(day => day.paidAmount)),
-        byDay,
-        byViolation: await listTotalsByViolation(snapshot, interval),
-        byOfficer: await listTotalsByOfficer(snapshot, interval),
-      };
-    });
+  return readInSnapshot(database, async snapshot => {
+    const byDay = await listTotalsByDay(snapshot, range, timeZone);
+    return {
+      ticketCount: byDay.reduce((count, day) => count + day.ticketCount, 0),
+      fineAmount: sumAmounts(byDay.map(day => day.fineAmount)),
+      paidAmount: sumAmounts(byDay.map(day => day.paidAmount)),
+      byDay,
+      byViolation: await listTotalsByViolation(snapshot, interval),
+      byOfficer: await listTotalsByOfficer(snapshot, interval),
+    };
+  });
 }

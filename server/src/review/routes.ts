@@ -1,12 +1,18 @@
 import {idParamsSchema} from '@curbmark/domain/fields';
 import {PATROL_ROLES} from '@curbmark/domain/officer';
 import {storedTicketSchema} from '@curbmark/domain/ticket';
-import {reportPageSchema, reportSearchSchema, upholdSchema} from '@curbmark/domain/ticketReview';
+import {
+  reportPageSchema,
+  reportSearchSchema,
+  ticketReviewSchema,
+  upholdSchema,
+} from '@curbmark/domain/ticketReview';
 import {ticketPageSchema, ticketSearchSchema} from '@curbmark/domain/ticketSearch';
 import {statisticsRangeSchema, ticketStatisticsSchema} from '@curbmark/domain/ticketStatistics';
 import type {Server, ServerDependencies} from '../dependencies';
 import {ignoreEmptyParameters} from '../http/queryString';
 import {createAttribution} from '../tickets/attribution';
+import {getTicketReview} from './getTicketReview';
 import {getTicketStatistics} from './getTicketStatistics';
 import {getOperatorCalendar} from './operatorCalendar';
 import {pageRequestSchema} from './pagination';
@@ -43,6 +49,18 @@ export function registerReviewRoutes(server: Server, {database, clock}: ServerDe
       const {timeZone} = await getOperatorCalendar(database, clock.getCurrentTime());
       return getTicketStatistics(database, request.query, timeZone);
     },
+  });
+
+  server.route({
+    method: 'GET',
+    url: '/tickets/:id/review',
+    config: {access: ['supervisor', 'backOffice']},
+    schema: {
+      summary: 'Get a ticket with its history, payments and the sessions that covered it',
+      params: idParamsSchema,
+      response: {200: ticketReviewSchema},
+    },
+    handler: request => getTicketReview(database, request.params.id),
   });
 
   server.route({

@@ -39,5 +39,6 @@ create table reports (
   received_at timestamptz not null
 );
 create index on reports (plate, state);
+create index on reports (reported_at, id);
 call enable_versioning('reports');
 `;
