@@ -30,6 +30,7 @@ export async function listenForChanges(
     // 'end' follows every connection error, a failed connect() included.
     client.on('error', () => {});
     client.on('end', scheduleReconnect);
+    client.on('notification', onChange);
     await client.connect();
     await client.query('listen reference_changed');
   }
