@@ -30,7 +30,9 @@ export async function decodeBarcodes(image: Blob | ImageData): Promise<Barcode[]
     const format = FORMATS.find(name =>
       [result.format, result.symbology].includes(ZXING_FORMATS[name]),
     );
-    return format ? [{format, value: result.text}] : [];
+    // ZXing expands UPC-E to 13 digits; the printed 8 are in `extra`.
+    const value = format === 'upc-e' ? JSON.parse(result.extra).UPCE : result.text;
+    return format ? [{format, value}] : [];
   });
 }
 

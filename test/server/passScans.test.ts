@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {addDuration, DAY_MS, HOUR_MS, MINUTE_MS} from '@curbmark/domain/time';
+import {addDuration, HOUR_MS, MINUTE_MS} from '@curbmark/domain/time';
 import {createUserClient} from '../../dev/backend/clients';
 import {SCRATCH_START_TIME, startBackend} from '../../dev/backend/startBackend';
 import {REVOKED_CODE, SPRING_FAIR_ID, WINTER_CONCERT_ID} from '../../dev/seed/samplePasses';
@@ -19,7 +19,8 @@ async function createGateClient(server) {
   const {deviceId} = client;
   return {
     deviceId,
-    postScan: fields => client.post('/passes/use', {code: 'CODE1', deviceId, usedAt: NOW, ...fields}),
+    postScan: fields =>
+      client.post('/passes/use', {code: 'CODE1', deviceId, usedAt: NOW, ...fields}),
   };
 }
 
@@ -245,7 +246,10 @@ describe('an uploaded local result', () => {
 describe('an undone admission', () => {
   beforeEach(async () => {
     await gateA.postScan();
-    await backend.supervisor.post(`/passes/${(await backend.getPass('CODE1')).id}/undo-admission`, {});
+    await backend.supervisor.post(
+      `/passes/${(await backend.getPass('CODE1')).id}/undo-admission`,
+      {},
+    );
   });
 
   it('leaves the counts', async () => {

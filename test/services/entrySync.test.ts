@@ -90,7 +90,10 @@ describe('online', () => {
   it('admits a pass again after a supervisor undoes its admission', async () => {
     const gate = await createGate(backend, MANUAL_SYNC);
     await gate.scanCode('CODE1');
-    await backend.supervisor.post(`/passes/${(await backend.getPass('CODE1')).id}/undo-admission`, {});
+    await backend.supervisor.post(
+      `/passes/${(await backend.getPass('CODE1')).id}/undo-admission`,
+      {},
+    );
     await gate.syncService.syncNow();
 
     expect(await gate.scanCode('CODE1')).toEqual(ADMIT);
@@ -204,7 +207,10 @@ describe('offline', () => {
     const gate = await createGate(backend);
     gate.goOffline();
 
-    const verdicts = await Promise.all([gate.scanCode('CODE1'), gate.scanCode('CODE1', 'keyboard')]);
+    const verdicts = await Promise.all([
+      gate.scanCode('CODE1'),
+      gate.scanCode('CODE1', 'keyboard'),
+    ]);
 
     expect(verdicts).toMatchObject([ADMIT, {result: 'alreadyUsed'}]);
   });
@@ -267,7 +273,9 @@ describe('offline', () => {
 
     await gate.reconnectAndSync();
 
-    expect(await gate.syncService.listOutboxItems()).toMatchObject([{label: 'CODE1', state: 'error'}]);
+    expect(await gate.syncService.listOutboxItems()).toMatchObject([
+      {label: 'CODE1', state: 'error'},
+    ]);
     expect((await backend.getSummary()).usedCount).toBe(VALID_PASSES.length - 1);
   });
 

@@ -48,7 +48,12 @@ const CASES = [
     text: 'A'.repeat(3000),
     expected: UNKNOWN,
   },
-  {name: 'a second scan', earlierScans: ['CODE1'], text: 'CODE1', expected: {result: 'alreadyUsed'}},
+  {
+    name: 'a second scan',
+    earlierScans: ['CODE1'],
+    text: 'CODE1',
+    expected: {result: 'alreadyUsed'},
+  },
   {
     name: 'a second scan in the other UPC form',
     codes: ['036000291452'],
@@ -61,7 +66,12 @@ const CASES = [
     text: SPRING_FAIR_CODE,
     expected: {result: 'invalid', reason: 'wrongEvent', passEvent: {name: 'Spring Fair'}},
   },
-  {name: 'a code that both events have', codes: [SPRING_FAIR_CODE], text: SPRING_FAIR_CODE, expected: ADMIT},
+  {
+    name: 'a code that both events have',
+    codes: [SPRING_FAIR_CODE],
+    text: SPRING_FAIR_CODE,
+    expected: ADMIT,
+  },
   {name: 'a revoked pass', text: REVOKED_CODE, expected: {result: 'invalid', reason: 'revoked'}},
   {name: 'a pass just before endsAt', elapsedMs: 9.5 * HOUR_MS - 1, text: 'CODE1', expected: ADMIT},
   {

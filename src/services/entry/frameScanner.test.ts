@@ -101,7 +101,13 @@ it('scans the next pass on its first frame', async () => {
 it('ignores empty values', async () => {
   const {scannedCodes, showCodes} = createCamera();
 
-  await showCodes([{...PASS, value: ''}, {...PASS, value: ' \n'}], 1000);
+  await showCodes(
+    [
+      {...PASS, value: ''},
+      {...PASS, value: ' \n'},
+    ],
+    1000,
+  );
 
   expect(scannedCodes).toEqual([]);
 });
