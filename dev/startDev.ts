@@ -3,6 +3,7 @@ import {runCommand} from '../server/src/runCommand';
 import {createControlServer} from './backend/controlServer';
 import {ensureDatabase} from './backend/databases';
 import {startBackend} from './backend/startBackend';
+import {startFeedSimulator} from './feeds/feedSimulator';
 import {startPreview} from './preview/startPreview';
 import {seedDatabase} from './seed/seedDatabase';
 import {rescheduleEvents} from './seed/seedEvents';
@@ -40,6 +41,7 @@ runCommand(async () => {
     await seedDatabase(backend);
   }
   await rescheduleEvents(backend);
+  await startFeedSimulator(backend);
   const controlUrl = await createControlServer(backend).listen({host: '127.0.0.1', port: 0});
   const previewUrl = await startPreview({apiUrl: backend.apiUrl, controlUrl, port: PREVIEW_PORT});
   startMetro();
@@ -49,6 +51,7 @@ runCommand(async () => {
   Second device  ${previewUrl}/?device=2
   API            ${backend.apiUrl} (reference at /docs)
   Mail catcher   ${backend.mailCatcher.smtpUrl} (codes appear in the dev panel)
+  Feed simulator posts to ${backend.apiUrl}/feeds/sessions
   Metro          http://127.0.0.1:${METRO_PORT}
   Test logins    ${TEST_LOGINS.map(({email}) => email).join(', ')}
 `);

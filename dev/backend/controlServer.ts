@@ -1,4 +1,5 @@
 import Fastify, {type FastifyInstance} from 'fastify';
+import {applyDriverAction, type DriverAction} from '../feeds/driverActions';
 import type {CaughtMail} from './mailCatcher';
 import type {Backend} from './startBackend';
 
@@ -23,6 +24,10 @@ export function createControlServer(backend: Backend): FastifyInstance {
     backend.clock.advanceTime(request.body.durationMs);
     return {};
   });
+
+  server.post<{Body: DriverAction}>('/driver-actions', async request => ({
+    message: await applyDriverAction(backend, request.body),
+  }));
 
   return server;
 }

@@ -1,6 +1,7 @@
 import type {Backend} from '../backend/startBackend';
 import {seedChalkMarks} from './seedChalkMarks';
 import {seedEvents, seedGateActivity} from './seedEvents';
+import {seedSessions} from './seedSessions';
 import {seedVehicles} from './seedVehicles';
 import {TEST_LOGINS} from './testLogins';
 import {SETTINGS, VIOLATION_CODES, ZONES} from './town';
@@ -17,6 +18,7 @@ export async function seedOperator({database}: Backend): Promise<void> {
 export async function seedDatabase(backend: Backend): Promise<void> {
   await seedOperator(backend);
   await seedVehicles(backend);
+  await seedSessions(backend);
   await seedChalkMarks(backend);
   await seedEvents(backend);
   await seedGateActivity(backend);

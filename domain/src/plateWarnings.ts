@@ -1,14 +1,19 @@
 import type {ParkingSession, StaleFeed} from './parkingSession';
 import type {PlateRecords} from './plateRecords';
-import {getSessionEnd, type PlateStatus} from './plateStatus';
+import {getSessionEnd, getSessionPhase, type PlateStatus} from './plateStatus';
 import type {Zone} from './reference';
 import type {TicketSummary} from './ticket';
 import {addDuration, getLocalDate, MINUTE_MS} from './time';
 
-type SimilarSessionKind = 'assumedState' | 'similarPlate' | 'unmappedSpace';
+interface SimilarPayment {
+  /** Why `session` does not count for the vehicle. */
+  kind: 'assumedState' | 'similarPlate' | 'unmappedSpace';
+  session: ParkingSession;
+}
 
 export type PlateWarning =
-  | {kind: 'otherZone' | 'unmappedZone' | SimilarSessionKind; session: ParkingSession}
+  | SimilarPayment
+  | {kind: 'otherZone' | 'unmappedZone'; session: ParkingSession}
   | {kind: 'gracePeriod'; graceEndAt: string}
   | {kind: 'staleFeed'; feed: StaleFeed}
   | {kind: 'ticketedToday'; ticket: TicketSummary};
@@ -22,12 +27,21 @@ export interface PlateWarningInput {
   now: Date;
 }
 
-/** Says why `session`, one of `similarSessions`, does not count for `plate`. */
-export function getSimilarSessionKind(session: ParkingSession, plate: string): SimilarSessionKind {
+function getSimilarityKind(session: ParkingSession, plate: string): SimilarPayment['kind'] {
   if (session.plate === null) {
     return 'unmappedSpace';
   }
   return session.plate === plate && session.isStateAssumed ? 'assumedState' : 'similarPlate';
+}
+
+export function listSimilarPayments(
+  records: PlateRecords,
+  plate: string,
+  now: Date,
+): SimilarPayment[] {
+  return records.similarSessions
+    .filter(session => getSessionPhase(session, now) === 'active')
+    .map(session => ({kind: getSimilarityKind(session, plate), session}));
 }
 
 function listSessionWarnings({status, zone, now}: PlateWarningInput): PlateWarning[] {
@@ -45,12 +59,9 @@ function listSessionWarnings({status, zone, now}: PlateWarningInput): PlateWarni
   return [{kind: session.zoneId === null ? 'unmappedZone' : 'otherZone', session}];
 }
 
-function listPossiblePayments({plate, records}: PlateWarningInput): PlateWarning[] {
+function listPossiblePayments({plate, records, now}: PlateWarningInput): PlateWarning[] {
   return [
-    ...records.similarSessions.map(session => ({
-      kind: getSimilarSessionKind(session, plate),
-      session,
-    })),
+    ...listSimilarPayments(records, plate, now),
     ...records.staleFeeds.map(feed => ({kind: 'staleFeed' as const, feed})),
   ];
 }

@@ -4,6 +4,7 @@ import type {SectionProps} from './controls';
 import {DeviceSection} from './DeviceSection';
 import {NotificationsSection} from './NotificationsSection';
 import {PassSection} from './PassSection';
+import {PaymentSection} from './PaymentSection';
 import {SignInSection} from './SignInSection';
 
 export function DevPanel({device}: SectionProps): ReactElement {
@@ -13,6 +14,7 @@ export function DevPanel({device}: SectionProps): ReactElement {
       <DeviceSection device={device} />
       <PassSection device={device} />
       <ClockSection device={device} />
+      <PaymentSection />
       <NotificationsSection device={device} />
     </>
   );

@@ -59,7 +59,6 @@ export function WarningBanner({warning, plate, now}: Props): ReactElement {
         return t(`patrol.warnings.${warning.kind}.message`, {
           session: describeActiveSession(warning.session),
           zone: describeSessionZone(warning.session),
-          zoneCode: warning.session.zoneCode,
         });
     }
   }

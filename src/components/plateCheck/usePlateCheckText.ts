@@ -84,6 +84,7 @@ export function usePlateCheckText(now: Date): PlateCheckText {
     describeActiveSession,
     describeStatus,
     describeSessionZone: ({zoneId, zoneCode}) =>
-      getZoneName(zoneId) ?? t('patrol.session.zoneCode', {zoneCode}),
+      getZoneName(zoneId) ??
+      t(zoneCode ? 'patrol.session.zoneCode' : 'patrol.session.noZone', {zoneCode}),
   };
 }

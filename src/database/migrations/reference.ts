@@ -24,6 +24,7 @@ export const REFERENCE_STATEMENTS = [
   ...createReferenceTable('passes'),
   ...createReferenceTable('gateCounts', ['eventId']),
   ...createReferenceTable('sessions', ['plate', 'spaceNumber', 'endAt']),
+  `create index sessions_running on sessions (endAt, data ->> 'startAt') where endAt is null`,
   ...createReferenceTable('chalkMarks', ['plate', 'zoneId', 'markedAt']),
   ...createReferenceTable('tickets', ['plate', 'issuedAt']),
   ...createReferenceTable('reports', ['plate', 'reportedAt']),

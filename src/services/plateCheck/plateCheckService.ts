@@ -26,7 +26,7 @@ const PLATE_STATUS_TIMEOUT_MS = 3 * SECOND_MS;
 /** Leaves time to read the downloaded lists within the 1 s by which Save may be delayed. */
 const RECHECK_TIMEOUT_MS = 900;
 
-type ParkedVehicle = Omit<PlateQuery, 'zoneId'>;
+export type ParkedVehicle = Omit<PlateQuery, 'zoneId'>;
 
 export interface PlateCheckService {
   /** Emits each check that the officer makes, and emits it again when its result changes. */

@@ -1,12 +1,12 @@
 import type {ParkingSession} from '@curbmark/domain/parkingSession';
 import type {PlateCheckEvidence, PlateStatus} from '@curbmark/domain/plateStatus';
-import {getSimilarSessionKind} from '@curbmark/domain/plateWarnings';
+import {listSimilarPayments} from '@curbmark/domain/plateWarnings';
 import type {PlateSnapshot} from './plateSnapshot';
 
 export interface PlateRecheck {
   status: PlateStatus;
-  /** An active session for the same plate, whose feed gave no state. */
-  assumedStateSession: ParkingSession | undefined;
+  /** When the verdict is not Legal: an active session for the same plate that names no state. */
+  assumedStateSession: ParkingSession | null;
   evidence: PlateCheckEvidence;
 }
 
@@ -20,11 +20,12 @@ interface RecheckInput {
 
 export function createRecheck({plate, snapshot, status, isLive, now}: RecheckInput): PlateRecheck {
   const session = status.basis === 'session' ? status.session : null;
+  const assumedState = listSimilarPayments(snapshot, plate, now).find(
+    payment => payment.kind === 'assumedState',
+  );
   return {
     status,
-    assumedStateSession: snapshot.similarSessions.find(
-      candidate => getSimilarSessionKind(candidate, plate) === 'assumedState',
-    ),
+    assumedStateSession: assumedState && status.verdict !== 'legal' ? assumedState.session : null,
     evidence: {
       verdict: status.verdict,
       checkedAt: now.toISOString(),

@@ -9,6 +9,7 @@ import {
 } from '@curbmark/domain/referencePage';
 import type {Settings} from '@curbmark/domain/settings';
 import {defineStoredValue} from '../../database/appState';
+import {pruneReferenceLists} from '../../database/pruneReferenceLists';
 import {
   deleteOlderGenerations,
   deleteReferenceRecords,
@@ -110,6 +111,10 @@ export async function applyReferencePage(
       changedLists.push(name);
     }
     receivedRowCount += records.length;
+  }
+
+  if (!page.hasMore) {
+    changedLists.push(...(await pruneReferenceLists(transaction, page.serverTime)));
   }
 
   const progress = page.hasMore

@@ -19,6 +19,21 @@ create table chalk_marks (
 create index on chalk_marks (plate);
 call enable_versioning('chalk_marks');
 
+-- A longer time limit brings back marks that phones have pruned, so they get a new version. A mark
+-- lasts 36 hours at most: the longest limit plus 12 hours.
+create function resend_chalk_marks() returns trigger language plpgsql as $$
+begin
+  if new.time_limit_min > coalesce(old.time_limit_min, 0) then
+    update chalk_marks set version = version
+    where zone_id = new.id and marked_at >=
+      (select max(marked_at) - interval '36 hours' from chalk_marks where zone_id = new.id);
+  end if;
+  return null;
+end $$;
+
+create trigger resend_chalk_marks after insert or update on zones
+  for each row execute function resend_chalk_marks();
+
 create table reports (
   id uuid primary key,
   plate text not null,
