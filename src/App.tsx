@@ -18,10 +18,11 @@ import {RecoveryScreen} from './screens/Startup/RecoveryScreen';
 import {SplashScreen} from './screens/Startup/SplashScreen';
 
 function StartedApp(): ReactElement {
-  const {capabilities, syncService} = useServices();
+  const {capabilities, printerService, syncService} = useServices();
   const {theme, language} = useAppSelector(state => state.preferences);
   const settings = useAppSelector(selectSettings);
   useForegroundEffect(syncService.resumeSync);
+  useForegroundEffect(printerService.refreshStatus);
 
   return (
     <ThemeProvider theme={theme}>

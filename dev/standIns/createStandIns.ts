@@ -12,6 +12,7 @@ import {createNotificationsStandIn, type NotificationsStandIn} from './notificat
 import {unsupportedPasskeys} from './passkeys';
 import {createPermissionsStandIn, type PermissionsStandIn} from './permissions';
 import {createPhotoPickerStandIn} from './photoPicker';
+import {createPrinterStandIns, type PrinterHardware} from './printer/createPrinterStandIns';
 import {createScanFeedbackStandIn, type ScanFeedbackStandIn} from './scanFeedback';
 
 /** Device capabilities, with the controls that tests and the dev panel use. */
@@ -22,6 +23,7 @@ export interface StandIns extends DeviceCapabilities, BarcodeCameraStandIn {
   network: NetworkStandIn;
   notifications: NotificationsStandIn;
   permissions: PermissionsStandIn;
+  printerHardware: PrinterHardware;
   scanFeedback: ScanFeedbackStandIn;
 }
 
@@ -37,8 +39,10 @@ interface StandInOptions {
  */
 export function createStandIns({apiUrl, clock, sql}: StandInOptions): StandIns {
   const network = createNetworkStandIn();
+  const permissions = createPermissionsStandIn();
   return {
     ...createBarcodeCameraStandIn(),
+    ...createPrinterStandIns(clock, permissions),
     clock,
     datePicker: {pickDate: async () => null, pickTime: async () => null},
     deviceInfo: {
@@ -58,7 +62,7 @@ export function createStandIns({apiUrl, clock, sql}: StandInOptions): StandIns {
     network,
     notifications: createNotificationsStandIn(clock),
     passkeys: unsupportedPasskeys,
-    permissions: createPermissionsStandIn(),
+    permissions,
     photoPicker: createPhotoPickerStandIn(),
     scanFeedback: createScanFeedbackStandIn(),
     SheetTextInput: () => null,

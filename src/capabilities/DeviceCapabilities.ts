@@ -11,6 +11,7 @@ import type {Notifications} from './Notifications';
 import type {Passkeys} from './Passkeys';
 import type {Permissions} from './Permissions';
 import type {PhotoPicker} from './PhotoPicker';
+import type {BluetoothSerial, SunmiPrinter} from './Printing';
 import type {ScanFeedback} from './ScanFeedback';
 import type {SqlExecutor} from './SqlExecutor';
 
@@ -44,6 +45,7 @@ export interface DeviceInfo {
 /** Everything that the app needs from the phone. */
 export interface DeviceCapabilities {
   BarcodeCamera: ComponentType<BarcodeCameraProps>;
+  bluetoothSerial: BluetoothSerial;
   clock: Clock;
   datePicker: DatePicker;
   deviceInfo: DeviceInfo;
@@ -62,4 +64,5 @@ export interface DeviceCapabilities {
   /** A text input that keeps its bottom sheet above the keyboard. */
   SheetTextInput: ComponentType<TextInputProps>;
   sql: SqlExecutor;
+  sunmiPrinter: SunmiPrinter;
 }

@@ -1,6 +1,7 @@
 import {BottomSheetTextInput} from '@gorhom/bottom-sheet';
 import type {DeviceCapabilities} from '../capabilities/DeviceCapabilities';
 import {BarcodeCamera} from './BarcodeCamera';
+import {bluetoothSerial} from './bluetoothSerial';
 import {clock} from './clock';
 import {datePicker} from './datePicker';
 import {getDeviceInfo} from './deviceInfo';
@@ -16,10 +17,12 @@ import {permissions} from './permissions';
 import {photoPicker} from './photoPicker';
 import {scanFeedback} from './scanFeedback';
 import {createSqlExecutor} from './sqlExecutor';
+import {sunmiPrinter} from './sunmiPrinter';
 
 export function createNativeCapabilities(): DeviceCapabilities {
   return {
     BarcodeCamera,
+    bluetoothSerial,
     clock,
     datePicker,
     deviceInfo: getDeviceInfo(),
@@ -37,5 +40,6 @@ export function createNativeCapabilities(): DeviceCapabilities {
     scanFeedback,
     SheetTextInput: BottomSheetTextInput,
     sql: createSqlExecutor(),
+    sunmiPrinter,
   };
 }

@@ -11,3 +11,9 @@ import '@formatjs/intl-numberformat/locale-data/es-US.js';
 import '@formatjs/intl-datetimeformat/polyfill-force.js';
 import '@formatjs/intl-datetimeformat/locale-data/en.js';
 import '@formatjs/intl-datetimeformat/add-all-tz.js';
+import structuredClone from '@ungap/structured-clone';
+
+// Hermes has no structuredClone, which the printer's code page encoder calls.
+if (!('structuredClone' in globalThis)) {
+  Object.assign(globalThis, {structuredClone});
+}

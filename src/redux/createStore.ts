@@ -4,6 +4,7 @@ import type {ReadonlyObservable} from '../services/observableValue';
 import {localApi, serverApi} from './baseApis';
 import {authSlice} from './slices/authSlice';
 import {preferencesSlice} from './slices/preferencesSlice';
+import {printerSlice} from './slices/printerSlice';
 import {shiftSlice} from './slices/shiftSlice';
 import {syncSlice} from './slices/syncSlice';
 
@@ -11,6 +12,7 @@ const rootReducer = combineSlices(
   authSlice,
   localApi,
   preferencesSlice,
+  printerSlice,
   serverApi,
   shiftSlice,
   syncSlice,
@@ -44,6 +46,8 @@ export function createStore(services: Services): Store<RootState> {
   );
   mirrorValue(services.networkType, syncSlice.actions.setNetworkType);
   mirrorValue(services.preferenceService.preferences, preferencesSlice.actions.setPreferences);
+  mirrorValue(services.printerService.state, printerSlice.actions.setPrinterState);
+  mirrorValue(services.printService.ticketJobs, printerSlice.actions.setTicketJobs);
   mirrorValue(services.referenceService.downloadState, syncSlice.actions.setDownloadState);
   mirrorValue(services.sessionStore.session, authSlice.actions.setSession);
   mirrorValue(services.shiftStore.latestShift, shiftSlice.actions.setLatestShift);

@@ -18,6 +18,8 @@ import {createPhotoService, type PhotoService} from './photos/photoService';
 import {createPlateCheckService, type PlateCheckService} from './plateCheck/plateCheckService';
 import {createPlateSearchService, type PlateSearchService} from './plateSearch/plateSearchService';
 import {loadPreferenceService, type PreferenceService} from './preferences/preferenceService';
+import {loadPrinterService, type PrinterService} from './printing/printerService';
+import {createPrintService, type PrintService} from './printing/printService';
 import {loadReferenceService, type ReferenceService} from './reference/referenceService';
 import {createReportService, type ReportService} from './reports/reportService';
 import {startRetentionService, type RetentionService} from './retention/retentionService';
@@ -41,6 +43,8 @@ export interface Services extends ServiceContext {
   plateCheckService: PlateCheckService;
   plateSearchService: PlateSearchService;
   preferenceService: PreferenceService;
+  printerService: PrinterService;
+  printService: PrintService;
   referenceService: ReferenceService;
   reportService: ReportService;
   retentionService: RetentionService;
@@ -79,7 +83,9 @@ export async function createServices(capabilities: DeviceCapabilities): Promise<
   const syncService = createSyncService({...context, referenceService, shiftStore});
   const core = {...context, preferenceService, referenceService, shiftStore, syncService};
 
-  const authService = createAuthService(core);
+  const printerService = await loadPrinterService(context);
+  const printService = createPrintService(core, printerService);
+  const authService = createAuthService(core, printerService);
   const photoService = createPhotoService(core);
   const draftService = createDraftService(core);
   const entryService = createEntryService(core);
@@ -99,6 +105,7 @@ export async function createServices(capabilities: DeviceCapabilities): Promise<
   const stopAlerts = alertService.startListening();
   const stopChalkReminders = chalkReminders.startListening();
   syncService.startSync();
+  const stopPrinterMonitoring = printerService.startMonitoring();
   return {
     ...core,
     alertService,
@@ -114,6 +121,8 @@ export async function createServices(capabilities: DeviceCapabilities): Promise<
     plateSearchService,
     reportService,
     retentionService,
+    printerService,
+    printService,
     shiftService,
     ticketService,
     stopServices() {
@@ -121,6 +130,7 @@ export async function createServices(capabilities: DeviceCapabilities): Promise<
       stopAlerts();
       stopChalkReminders();
       stopNotifications();
+      stopPrinterMonitoring();
       syncService.stopSync();
     },
   };

@@ -6,6 +6,7 @@ import {
 import {defineStoredValue} from '../../database/appState';
 import type {CoreServices} from '../CoreServices';
 import {generateId} from '../generateId';
+import type {PrinterService} from '../printing/printerService';
 
 const storedInstallationId = defineStoredValue<string | null>('installationId', null);
 
@@ -18,7 +19,7 @@ export interface AuthService {
   completeSignIn(result: SignInResult): Promise<void>;
 }
 
-export function createAuthService(core: CoreServices): AuthService {
+export function createAuthService(core: CoreServices, printerService: PrinterService): AuthService {
   const {api, capabilities, database, referenceService, sessionStore, shiftStore} = core;
 
   async function getDeviceRegistration(): Promise<DeviceRegistration> {
@@ -27,7 +28,8 @@ export function createAuthService(core: CoreServices): AuthService {
       await storedInstallationId.writeValue(transaction, id);
       return id;
     });
-    return {installationId, model: capabilities.deviceInfo.model, hasBuiltInPrinter: false};
+    const hasBuiltInPrinter = await printerService.hasBuiltInPrinter();
+    return {installationId, model: capabilities.deviceInfo.model, hasBuiltInPrinter};
   }
 
   async function completeSignIn(result: SignInResult): Promise<void> {
