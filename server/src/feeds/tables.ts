@@ -11,6 +11,4 @@ interface SessionTable extends Omit<ParkingSession, 'id'>, Versioned {
 
 export interface FeedTables {
   sessions: SessionTable;
-  /** A view of the sessions that were active for a ticket's vehicle or space at `issuedAt`. */
-  coveringSessions: {ticketId: string; sessionId: string};
 }

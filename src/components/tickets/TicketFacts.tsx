@@ -5,6 +5,7 @@ import {useFormatter} from '../../context/LocaleContext';
 import {formatCoordinates} from '../../i18n/formatCoordinates';
 import {joinParts} from '../../i18n/joinParts';
 import {ListRow} from '../ListRow';
+import {PlateCheckEvidenceRow} from '../plateCheck/PlateCheckEvidenceRow';
 import {RowGroup} from '../RowGroup';
 import {ChalkEvidenceRow} from './ChalkEvidenceRow';
 
@@ -47,6 +48,7 @@ export function TicketFacts({ticket, origin}: Props): ReactElement {
       {vehicleName || vehicleDetails ? (
         <ListRow icon="car" title={vehicleName || t('tickets.vehicle')} subtitle={vehicleDetails} />
       ) : null}
+      {ticket.plateCheck && <PlateCheckEvidenceRow evidence={ticket.plateCheck} />}
       {ticket.chalkEvidence && <ChalkEvidenceRow evidence={ticket.chalkEvidence} />}
       {ticket.notes ? (
         <ListRow icon="note-text" title={t('common.notes')} subtitle={ticket.notes} />

@@ -11,6 +11,8 @@ import {useFormDraft} from '../../../hooks/useFormDraft';
 import {usePhotoInput} from '../../../hooks/usePhotoInput';
 import {useSchemaForm} from '../../../hooks/useSchemaForm';
 import {generateId} from '../../../services/generateId';
+import {useSaveRecheck} from '../useSaveRecheck';
+import {RecheckSheet} from './RecheckSheet';
 import {TicketFields} from './TicketFields';
 import {VehicleDetailFields} from './VehicleDetailFields';
 
@@ -33,9 +35,14 @@ export function TicketEditor({initialValues, onIssued}: Props): ReactElement {
     onChange: photoIds => form.setValue('photoIds', photoIds),
   });
 
+  const {recheckVehicle, recheckQuestion} = useSaveRecheck();
   const [saveTicket, isSaving] = useAsyncAction(
     form.handleSubmit(async values => {
-      await ticketService.issueTicket({...values, ...draft.gps.coordinates});
+      const {shouldIssue, plateCheck} = await recheckVehicle(values);
+      if (!shouldIssue) {
+        return;
+      }
+      await ticketService.issueTicket({...values, ...draft.gps.coordinates, plateCheck});
       onIssued(values.id);
     }),
   );
@@ -55,6 +62,7 @@ export function TicketEditor({initialValues, onIssued}: Props): ReactElement {
       <TicketFields control={form.control} gpsStatus={draft.gps.status} />
       <PhotoField input={photoInput} />
       <VehicleDetailFields control={form.control} />
+      {recheckQuestion && <RecheckSheet {...recheckQuestion} />}
       <DiscardChangesGuard hasChanges={draft.hasChanges} onDiscard={draft.discardDraft} />
     </Screen>
   );
