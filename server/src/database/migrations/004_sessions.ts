@@ -20,6 +20,7 @@ create index on sessions (plate);
 create index on sessions (space_number, end_at) where plate is null;
 create index on sessions (zone_code);
 create index on sessions (feed_id) where zone_id is null;
+create index on sessions (end_at);
 call enable_versioning('sessions');
 
 create index on tickets (space_number, issued_at) where space_number is not null;
