@@ -1,6 +1,7 @@
 import {PHOTO_JPEG_QUALITY, PHOTO_MAX_SIDE_PX} from '@curbmark/domain/photo';
 import type {PhotoPicker} from '../../src/capabilities/PhotoPicker';
 import {drawStreetScene} from '../standIns/streetScenes';
+import {selectFiles} from './selectFiles';
 
 /** Returns the resized image as a JPEG data URI. */
 async function resizePhoto(source: Blob): Promise<string> {
@@ -15,25 +16,14 @@ async function resizePhoto(source: Blob): Promise<string> {
   return canvas.toDataURL('image/jpeg', PHOTO_JPEG_QUALITY / 100);
 }
 
-function selectImageFiles(): Promise<File[]> {
-  return new Promise(resolve => {
-    const input = document.createElement('input');
-    input.type = 'file';
-    input.accept = 'image/*';
-    input.multiple = true;
-    input.onchange = () => resolve(Array.from(input.files ?? []));
-    input.oncancel = () => resolve([]);
-    input.click();
-  });
-}
-
 /** The camera returns the next drawn scene at once, and the gallery opens a file input. */
 export function createBrowserPhotoPicker(): PhotoPicker {
   let sceneIndex = 0;
   return {
     takePhoto: () =>
       resizePhoto(new Blob([drawStreetScene(sceneIndex++)], {type: 'image/svg+xml'})),
-    pickPhotos: async () => Promise.all((await selectImageFiles()).map(resizePhoto)),
+    pickPhotos: async () =>
+      Promise.all((await selectFiles({accept: 'image/*', multiple: true})).map(resizePhoto)),
     recoverPhoto: async () => null,
   };
 }

@@ -1,5 +1,6 @@
 import {TextInput} from 'react-native';
 import {createStandIns, type StandIns} from '../standIns/createStandIns';
+import {createDocumentPickerStandIn} from '../standIns/documentPicker';
 import {browserDatePicker} from './browserDatePicker';
 import {createBrowserFileStore} from './browserFileStore';
 import {createBrowserPhotoPicker} from './browserPhotoPicker';
@@ -9,6 +10,7 @@ import {createCameraScene, type CameraScene} from './cameraScene';
 import {connectControlClient, type ControlClient} from './controlClient';
 import {createPreviewBarcodeCamera} from './createPreviewBarcodeCamera';
 import {playBrowserSound} from './playBrowserSound';
+import {selectFiles} from './selectFiles';
 
 export interface PreviewDevice extends StandIns {
   cameraScene: CameraScene;
@@ -30,6 +32,7 @@ export async function createPreviewDevice(deviceName: string): Promise<PreviewDe
     cameraScene,
     control,
     datePicker: browserDatePicker,
+    documentPicker: createDocumentPickerStandIn(async () => (await selectFiles())[0] ?? null),
     fileStore: createBrowserFileStore(deviceName),
     keychain: createBrowserKeychain(deviceName),
     passkeys: browserPasskeys,

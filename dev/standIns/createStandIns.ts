@@ -2,6 +2,7 @@ import type {DeviceCapabilities} from '../../src/capabilities/DeviceCapabilities
 import type {SqlExecutor} from '../../src/capabilities/SqlExecutor';
 import {createBarcodeCameraStandIn, type BarcodeCameraStandIn} from './barcodeCamera';
 import type {AdjustableClock} from './clock';
+import {createDocumentPickerStandIn} from './documentPicker';
 import {createFileStoreStandIn} from './fileStore';
 import {createHapticsStandIn, type HapticsStandIn} from './haptics';
 import {createKeepAwakeStandIn, type KeepAwakeStandIn} from './keepAwake';
@@ -53,6 +54,7 @@ export function createStandIns({apiUrl, clock, sql}: StandInOptions): StandIns {
         insets: {top: 0, right: 0, bottom: 0, left: 0},
       },
     },
+    documentPicker: createDocumentPickerStandIn(),
     fileStore: createFileStoreStandIn(),
     haptics: createHapticsStandIn(),
     http: {apiUrl, adapter: network.adapter},

@@ -23,9 +23,6 @@ export function isFieldRequired(field: ImportField): boolean {
   return !OPTIONAL_FIELDS.includes(field);
 }
 
-/** The type of a new permit whose row gives none. */
-export const DEFAULT_PERMIT_TYPE = 'General';
-
 export const DATE_ORDERS = ['monthFirst', 'dayFirst'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 

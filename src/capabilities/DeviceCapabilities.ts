@@ -3,6 +3,7 @@ import type {TextInputProps} from 'react-native';
 import type {Metrics} from 'react-native-safe-area-context';
 import type {BarcodeCameraProps} from './Camera';
 import type {Clock} from './Clock';
+import type {DocumentPicker} from './DocumentPicker';
 import type {FileStore} from './FileStore';
 import type {KeepAwake} from './KeepAwake';
 import type {LocationProvider} from './Location';
@@ -49,6 +50,7 @@ export interface DeviceCapabilities {
   clock: Clock;
   datePicker: DatePicker;
   deviceInfo: DeviceInfo;
+  documentPicker: DocumentPicker;
   fileStore: FileStore;
   haptics: Haptics;
   http: HttpTransport;

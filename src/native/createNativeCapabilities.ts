@@ -5,6 +5,7 @@ import {bluetoothSerial} from './bluetoothSerial';
 import {clock} from './clock';
 import {datePicker} from './datePicker';
 import {getDeviceInfo} from './deviceInfo';
+import {documentPicker} from './documentPicker';
 import {fileStore} from './fileStore';
 import {haptics} from './haptics';
 import {keepAwake} from './keepAwake';
@@ -26,6 +27,7 @@ export function createNativeCapabilities(): DeviceCapabilities {
     clock,
     datePicker,
     deviceInfo: getDeviceInfo(),
+    documentPicker,
     fileStore,
     haptics,
     http: createHttpTransport(),

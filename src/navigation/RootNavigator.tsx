@@ -7,8 +7,16 @@ import {useColors} from '../context/ThemeContext';
 import {useAppSelector} from '../hooks/useAppSelector';
 import type {RootState} from '../redux/createStore';
 import {selectHasOpenShift} from '../redux/slices/shiftSlice';
+import {ImportScreen} from '../screens/Admin/Import/ImportScreen';
+import {OperatorSettingsScreen} from '../screens/Admin/OperatorSettings/OperatorSettingsScreen';
+import {PermitFormScreen} from '../screens/Admin/Permits/PermitFormScreen';
+import {PermitsScreen} from '../screens/Admin/Permits/PermitsScreen';
+import {ScofflawFormScreen} from '../screens/Admin/Scofflaws/ScofflawFormScreen';
+import {ScofflawsScreen} from '../screens/Admin/Scofflaws/ScofflawsScreen';
 import {ViolationCodeFormScreen} from '../screens/Admin/ViolationCodes/ViolationCodeFormScreen';
 import {ViolationCodesScreen} from '../screens/Admin/ViolationCodes/ViolationCodesScreen';
+import {ZoneFormScreen} from '../screens/Admin/Zones/ZoneFormScreen';
+import {ZonesScreen} from '../screens/Admin/Zones/ZonesScreen';
 import {PlateSearchScreen} from '../screens/Alerts/PlateSearchScreen';
 import {SignInScreen} from '../screens/Auth/SignInScreen';
 import {OffShiftMenuScreen} from '../screens/More/OffShiftMenuScreen';
@@ -49,13 +57,19 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="Chalk" component={ChalkScreen} />
           <Stack.Screen name="ChalkTimers" component={ChalkTimersScreen} />
           <Stack.Screen name="Home" component={HomeTabs} />
+          <Stack.Screen name="Import" component={ImportScreen} />
           <Stack.Screen name="IssueTicket" component={IssueTicketScreen} />
           <Stack.Screen name="OffShiftMenu" component={OffShiftMenuScreen} />
+          <Stack.Screen name="OperatorSettings" component={OperatorSettingsScreen} />
           <Stack.Screen name="Passkeys" component={PasskeysScreen} />
+          <Stack.Screen name="PermitForm" component={PermitFormScreen} />
+          <Stack.Screen name="Permits" component={PermitsScreen} />
           <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
           <Stack.Screen name="PlateSearch" component={PlateSearchScreen} />
           <Stack.Screen name="Report" component={ReportScreen} />
           <Stack.Screen name="ReportDetail" component={ReportDetailScreen} />
+          <Stack.Screen name="ScofflawForm" component={ScofflawFormScreen} />
+          <Stack.Screen name="Scofflaws" component={ScofflawsScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="ShiftStart" component={ShiftStartScreen} />
           <Stack.Screen name="SignIn" component={SignInScreen} />
@@ -63,6 +77,8 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="TicketDetail" component={TicketDetailScreen} />
           <Stack.Screen name="ViolationCodeForm" component={ViolationCodeFormScreen} />
           <Stack.Screen name="ViolationCodes" component={ViolationCodesScreen} />
+          <Stack.Screen name="ZoneForm" component={ZoneFormScreen} />
+          <Stack.Screen name="Zones" component={ZonesScreen} />
         </Stack.Navigator>
         <FullScreenOverlayHost />
       </BottomSheetModalProvider>

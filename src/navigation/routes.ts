@@ -1,5 +1,6 @@
+import type {ImportResource} from '@curbmark/domain/imports';
 import type {Vehicle} from '@curbmark/domain/plate';
-import type {ViolationCode} from '@curbmark/domain/reference';
+import type {Permit, ScofflawEntry, ViolationCode, Zone} from '@curbmark/domain/reference';
 import type {ReportDraft} from '@curbmark/domain/report';
 import type {TicketDraft} from '@curbmark/domain/ticket';
 import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
@@ -19,20 +20,22 @@ export type RootStackParams = {
   Chalk: {vehicle: Vehicle};
   ChalkTimers: undefined;
   Home: NavigatorScreenParams<HomeTabParams> | undefined;
-  Import: {
-    resource: 'violation-codes' | 'permits' | 'scofflaw-entries' | 'passes';
-    /** Required for passes. */
-    eventId?: string;
-  };
+  /** `eventId` is required for passes. */
+  Import: {resource: ImportResource; eventId?: string};
   /** `legalVehicle` is one that the officer saw as Legal and chose to ticket, so Save does not ask. */
   IssueTicket: {initialValues: Partial<TicketDraft>; legalVehicle?: Vehicle};
   /** More, before a shift has started. */
   OffShiftMenu: undefined;
+  OperatorSettings: undefined;
   Passkeys: undefined;
+  PermitForm: {permit?: Permit};
+  Permits: undefined;
   PhotoViewer: {photoIds: string[]; initialIndex: number};
   PlateSearch: {initialText: string};
   Report: {initialValues: Partial<ReportDraft> & Pick<ReportDraft, 'action'>};
   ReportDetail: {reportId: string};
+  ScofflawForm: {entry?: ScofflawEntry};
+  Scofflaws: undefined;
   Settings: undefined;
   ShiftStart: undefined;
   SignIn: undefined;
@@ -40,6 +43,8 @@ export type RootStackParams = {
   TicketDetail: {ticketId: string};
   ViolationCodeForm: {violationCode?: ViolationCode};
   ViolationCodes: undefined;
+  ZoneForm: {zone?: Zone};
+  Zones: undefined;
 };
 
 export const Stack = createStackNavigator<RootStackParams>();

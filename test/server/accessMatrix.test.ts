@@ -33,6 +33,7 @@ const EXPECTED_ACCESS = {
   'POST /devices/{id}/sign-out': 'S',
   'GET /officers': 'S',
   'PUT /officers/{id}': 'S',
+  'GET /settings': 'S',
   'PATCH /settings': 'S',
   'GET /api-keys': 'S',
   'POST /api-keys': 'S',

@@ -1,4 +1,3 @@
-import path from 'node:path';
 import {
   IMPORT_FIELDS,
   isFieldRequired,
@@ -10,12 +9,12 @@ import {findTable, scoreHeader} from './columns/findTable';
 import {mapColumns} from './columns/mapColumns';
 import {listFilledTexts, type FileRow} from './files/cells';
 import {readCsv} from './files/readCsv';
-import {readWorkbook, type Sheet} from './files/readWorkbook';
+import {isWorkbookName, readWorkbook, type Sheet} from './files/readWorkbook';
 import type {ImportJob} from './ImportJob';
 import {FileError} from './problems';
 import {validateRows, type ValidatedRows} from './rows/validateRows';
 
-const TEXT_EXTENSIONS = ['.csv', '.tsv', '.txt'];
+const TEXT_FILE_NAME = /\.(csv|tsv|txt)$/i;
 const LEADING_ROW_COUNT = 10;
 const SAMPLE_VALUE_COUNT = 3;
 const SAMPLE_TEXT_LENGTH = 40;
@@ -125,12 +124,11 @@ function parseWorkbook(job: ImportJob): ParsedFile {
 /** Reads and validates a whole file. It is synchronous and slow, so it runs in the parser process. */
 export function parseImportFile(job: ImportJob): ParsedFile {
   const {fileName, content} = job.file;
-  const extension = path.extname(fileName).toLowerCase();
   return catchFileError(() => {
-    if (extension === '.xlsx') {
+    if (isWorkbookName(fileName)) {
       return parseWorkbook(job);
     }
-    if (TEXT_EXTENSIONS.includes(extension)) {
+    if (TEXT_FILE_NAME.test(fileName)) {
       return parseRows(readCsv(content, job.resource), job);
     }
     throw new FileError('unsupportedFormat', {value: fileName});

@@ -4,7 +4,6 @@ import type {ImportJob} from './ImportJob';
 import {parseImportFile} from './parseImportFile';
 import type {ParserMessage} from './runParser';
 
-const PREVIEW_ROW_COUNT = 5;
 const BATCH_ROW_COUNT = 500;
 const BATCH_JSON_LENGTH = 256 * 1024;
 
@@ -38,6 +37,5 @@ process.on('message', (job: ImportJob) => {
       sendMessage({kind: 'batch', batch});
     }
   }
-  const previewRows = rowGroups.slice(0, PREVIEW_ROW_COUNT).flat().slice(0, PREVIEW_ROW_COUNT);
-  sendMessage({kind: 'summary', summary: {...summary, previewRows}});
+  sendMessage({kind: 'summary', summary});
 });

@@ -1,5 +1,5 @@
 import {passInputSchema} from '@curbmark/domain/event';
-import {DEFAULT_PERMIT_TYPE, type ImportResource, type ImportRow} from '@curbmark/domain/imports';
+import type {ImportResource, ImportRow} from '@curbmark/domain/imports';
 import {
   permitInputSchema,
   scofflawEntryInputSchema,
@@ -27,7 +27,7 @@ export const RESOURCE_RULES: Record<ImportResource, ResourceRules> = {
   },
   permits: {
     schema: permitInputSchema,
-    defaults: {type: DEFAULT_PERMIT_TYPE},
+    defaults: {type: 'General'},
     getKey: getVehicleKey,
   },
   'scofflaw-entries': {

@@ -5,9 +5,11 @@ import type {ServerDependencies} from '../dependencies';
 import {HttpError} from '../http/errors';
 import {getSettings} from '../settings/queries';
 import type {ImportJob, ImportRequest} from './ImportJob';
-import {planChanges, type Changes} from './records/planChanges';
+import {planChanges, type Change} from './records/planChanges';
 import {findStoredRecords, upsertRecords} from './records/queries';
 import {runParser} from './runParser';
+
+const PREVIEW_ROW_COUNT = 5;
 
 async function verifyEvent(database: Database, eventId: string | undefined): Promise<void> {
   if (!eventId) {
@@ -38,7 +40,7 @@ async function importBatch(
   database: Database,
   {resource, dryRun}: ImportRequest,
   rows: ImportRow[],
-): Promise<Changes> {
+): Promise<Change[]> {
   if (dryRun) {
     return planChanges(resource, rows, await findStoredRecords(database, resource, rows));
   }
@@ -49,12 +51,21 @@ async function importBatch(
       rows,
       await findStoredRecords(transaction, resource, rows),
     );
-    await upsertRecords(transaction, resource, [
-      ...changes.createdRecords,
-      ...changes.updatedRecords,
-    ]);
+    // Skipping an unchanged record spares every phone its download.
+    const records = changes.filter(({action}) => action !== 'none').map(({record}) => record);
+    await upsertRecords(transaction, resource, records);
     return changes;
   });
+}
+
+function addChanges(report: ImportReport, changes: Change[]): void {
+  for (const {action, record} of changes) {
+    report.createdCount += Number(action === 'create');
+    report.updatedCount += Number(action === 'update');
+    if (report.previewRows.length < PREVIEW_ROW_COUNT) {
+      report.previewRows.push(record);
+    }
+  }
 }
 
 /** Validates the whole file, then writes it in one short transaction per batch. */
@@ -67,12 +78,11 @@ export async function runImport(
     await verifyEvent(database, request.eventId);
   }
   const {summary, batches} = await runParser(await createJob(dependencies, request));
-  const report = {...summary, createdCount: 0, updatedCount: 0};
+  const report: ImportReport = {...summary, createdCount: 0, updatedCount: 0, previewRows: []};
   try {
     for (const batch of batches) {
       const changes = await importBatch(database, request, JSON.parse(batch));
-      report.createdCount += changes.createdRecords.length;
-      report.updatedCount += changes.updatedRecords.length;
+      addChanges(report, changes);
     }
   } catch (cause) {
     if (request.dryRun) {

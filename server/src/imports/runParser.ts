@@ -8,7 +8,7 @@ import type {ImportJob} from './ImportJob';
 const PARSER_TIMEOUT_MS = 2 * MINUTE_MS;
 const PARSER_HEAP_MEGABYTES = 2048;
 
-type ParseSummary = Omit<ImportReport, 'createdCount' | 'updatedCount'>;
+type ParseSummary = Omit<ImportReport, 'createdCount' | 'updatedCount' | 'previewRows'>;
 
 export type ParserMessage =
   {kind: 'batch'; batch: string} | {kind: 'summary'; summary: ParseSummary};

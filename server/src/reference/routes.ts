@@ -8,6 +8,7 @@ import {getUser} from '../auth/accessControl';
 import type {Server, ServerDependencies} from '../dependencies';
 import {recordDeviceSync} from '../devices/queries';
 import {readReferencePage} from './readReferencePage';
+import {rejectDuplicate} from './rejectDuplicate';
 import {searchReferenceRecords} from './searchQueries';
 import {deleteReferenceRecord, RESOURCE_SCHEMAS, saveReferenceRecord} from './writeQueries';
 
@@ -60,11 +61,17 @@ export function registerReferenceRoutes(
       schema: {
         summary: `Create or replace a record in ${resource}`,
         params: idParamsSchema,
+        querystring: z.object({rejectDuplicate: z.stringbool().default(false)}),
         body: input,
         response: {200: output},
       },
-      handler: ({params, body}) =>
-        saveReferenceRecord(database, resource, {...body, id: params.id}),
+      handler: async ({params, query, body}) => {
+        const record = {...body, id: params.id};
+        if (query.rejectDuplicate) {
+          await rejectDuplicate(database, resource, record);
+        }
+        return saveReferenceRecord(database, resource, record);
+      },
     });
 
     server.route({

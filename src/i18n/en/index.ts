@@ -7,6 +7,7 @@ export {default as common} from './common.json';
 export {default as entry} from './entry.json';
 export {default as errors} from './errors.json';
 export {default as evidence} from './evidence.json';
+export {default as imports} from './imports.json';
 export {default as more} from './more.json';
 export {default as paper} from './paper.json';
 export {default as passkeys} from './passkeys.json';

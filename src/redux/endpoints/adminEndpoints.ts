@@ -24,6 +24,7 @@ export const adminApi = serverApi.enhanceEndpoints({addTagTypes: REFERENCE_RESOU
 // Each write starts a download, because this device has no socket in return-to-base mode.
 export const {
   useDeleteRecordMutation,
+  useGetSettingsQuery,
   useSaveRecordMutation,
   useSaveSettingsMutation,
   useSearchEventsInfiniteQuery,
@@ -53,7 +54,9 @@ export const {
       searchZones: buildSearch('zones'),
       saveRecord: build.mutation<null, RecordToSave>({
         queryFn: callService(async ({api, syncService}, {resource, record}) => {
-          await api.put(`/reference/${resource}/${record.id}`, record);
+          await api.put(`/reference/${resource}/${record.id}`, record, {
+            params: {rejectDuplicate: true},
+          });
           syncService.downloadChanges();
           return null;
         }),
@@ -66,6 +69,9 @@ export const {
           return null;
         }),
         invalidatesTags: (_result, _error, {resource}) => [resource],
+      }),
+      getSettings: build.query<Settings, void>({
+        queryFn: callService(async ({api}) => (await api.get('/settings')).data),
       }),
       saveSettings: build.mutation<null, Partial<Settings>>({
         queryFn: callService(async ({api, syncService}, settings) => {

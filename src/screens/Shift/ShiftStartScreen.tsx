@@ -1,6 +1,6 @@
 import {areSettingsComplete} from '@curbmark/domain/settings';
 import {SYNC_MODES, type SyncMode} from '@curbmark/domain/shift';
-import {useEffect, useState, type ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Field} from '../../components/fields/Field';
 import {ZoneField} from '../../components/fields/ZoneField';
@@ -10,8 +10,9 @@ import {Screen} from '../../components/Screen';
 import {useServices} from '../../context/ServicesContext';
 import {useAppSelector} from '../../hooks/useAppSelector';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
+import {useFreshReferenceData} from '../../hooks/useFreshReferenceData';
 import {useListZonesQuery} from '../../redux/endpoints/referenceEndpoints';
-import {selectCachedAt, selectIsOnline, selectSettings} from '../../redux/slices/syncSlice';
+import {selectCachedAt, selectSettings} from '../../redux/slices/syncSlice';
 import {DeviceCard} from './components/DeviceCard';
 import {DownloadBanner} from './components/DownloadBanner';
 import {GreetingHeader} from './components/GreetingHeader';
@@ -21,8 +22,7 @@ const SYNC_MODE_ICONS = {live: 'access-point', returnToBase: 'home-import-outlin
 
 export function ShiftStartScreen(): ReactElement {
   const {t} = useTranslation();
-  const {shiftService, syncService} = useServices();
-  const isOnline = useAppSelector(selectIsOnline);
+  const {shiftService} = useServices();
   const hasData = useAppSelector(state => selectCachedAt(state) !== null);
   const settings = useAppSelector(selectSettings);
   const previousShift = useAppSelector(state => state.shift.latestShift);
@@ -34,11 +34,7 @@ export function ShiftStartScreen(): ReactElement {
   const zone = zones.find(({id}) => id === zoneId) ?? zones[0];
   const isSetUp = zone !== undefined && areSettingsComplete(settings);
 
-  useEffect(() => {
-    if (isOnline) {
-      syncService.downloadChanges();
-    }
-  }, [isOnline, syncService]);
+  useFreshReferenceData();
 
   return (
     <Screen

@@ -10,6 +10,10 @@ export interface Sheet {
   rows: FileRow[];
 }
 
+export function isWorkbookName(fileName: string): boolean {
+  return /\.xlsx$/i.test(fileName);
+}
+
 /** Reads the sizes from the archive's directory, without decompressing anything. */
 function getExpandedSize(content: Uint8Array): number {
   let byteCount = 0;
@@ -51,11 +55,7 @@ function convertCell(cell: CellObject | undefined): Cell {
 
 function convertSheet(sheet: WorkSheet): FileRow[] {
   const rows: (CellObject[] | undefined)[] = sheet['!data'] ?? [];
-  // Rows of equal length keep a note beside the table from counting as an extra cell.
-  const length = rows.reduce((width, cells) => Math.max(width, cells?.length ?? 0), 0);
-  const grid = Array.from(rows, cells =>
-    cells ? Array.from({length}, (_value, index) => convertCell(cells[index])) : [],
-  );
+  const grid = Array.from(rows, cells => Array.from(cells ?? [], convertCell));
   // A cell that is merged across rows applies to each of them.
   for (const {s: start, e: end} of sheet['!merges'] ?? []) {
     const [firstRow, ...otherRows] = grid.slice(start.r, end.r + 1);

@@ -5,36 +5,36 @@ import isEqual from 'lodash/isEqual';
 import {RESOURCE_RULES} from '../resources';
 import {matchRecords, type StoredRecord} from './matchRecords';
 
-export interface Changes {
-  createdRecords: StoredRecord[];
-  updatedRecords: StoredRecord[];
+export interface Change {
+  action: 'create' | 'update' | 'none';
+  /** The record after the import. */
+  record: StoredRecord;
 }
 
-function applyRow(record: StoredRecord, row: ImportRow): StoredRecord {
+function planUpdate(storedRecord: StoredRecord, row: ImportRow): Change {
   // A revoked pass keeps the time of its first revocation.
-  return {...record, ...row, ...(record.revokedAt && {revokedAt: record.revokedAt})};
+  const {revokedAt} = storedRecord;
+  const record = {...storedRecord, ...row, ...(revokedAt && {revokedAt})};
+  return {action: isEqual(record, storedRecord) ? 'none' : 'update', record};
 }
 
-/** An unchanged record is left out, so that phones do not download it again. */
+/** Returns one change per row. */
 export function planChanges(
   resource: ImportResource,
   rows: ImportRow[],
   storedRecords: StoredRecord[],
-): Changes {
+): Change[] {
   const {defaults, getKey} = RESOURCE_RULES[resource];
+  // A Map, because a code such as "constructor" would find a property of Object.prototype.
   const recordsByKey = new Map(Object.entries(groupBy(storedRecords, getKey)));
-  const changes: Changes = {createdRecords: [], updatedRecords: []};
 
-  for (const [key, keyRows] of Object.entries(groupBy(rows, getKey))) {
+  return Object.entries(groupBy(rows, getKey)).flatMap(([key, keyRows]) => {
     const recordsByRow = matchRecords(resource, keyRows, recordsByKey.get(key) ?? []);
-    for (const row of keyRows) {
-      const record = recordsByRow.get(row);
-      if (!record) {
-        changes.createdRecords.push({id: randomUUID(), ...defaults, ...row});
-      } else if (!isEqual(record, applyRow(record, row))) {
-        changes.updatedRecords.push(applyRow(record, row));
-      }
-    }
-  }
-  return changes;
+    return keyRows.map((row): Change => {
+      const storedRecord = recordsByRow.get(row);
+      return storedRecord
+        ? planUpdate(storedRecord, row)
+        : {action: 'create', record: {id: randomUUID(), ...defaults, ...row}};
+    });
+  });
 }

@@ -2,6 +2,7 @@ import type {ImportError, ImportField, ImportResource, ImportRow} from '@curbmar
 import isEqual from 'lodash/isEqual';
 import type {Column, Table} from '../columns/findTable';
 import {getCellText, type FileRow} from '../files/cells';
+import {isWorkbookName} from '../files/readWorkbook';
 import type {ImportJob} from '../ImportJob';
 import {createImportError, Problem} from '../problems';
 import {RESOURCE_RULES} from '../resources';
@@ -45,6 +46,7 @@ export function validateRows(
 ): ValidatedRows {
   const readRow = createRowReader(job, table.rows, columnsByField);
   const keyColumn = columnsByField.get('plate') ?? columnsByField.get('code');
+  const hasDelimiter = !isWorkbookName(job.file.fileName);
   const groupsByKey = new Map<string, NumberedRow[]>();
   const errors: ImportError[] = [];
   let errorCount = 0;
@@ -74,7 +76,7 @@ export function validateRows(
   }
 
   for (const fileRow of table.rows) {
-    if (hasExtraCells(fileRow, table)) {
+    if (hasDelimiter && hasExtraCells(fileRow, table)) {
       addError(new Problem('extraCells'), fileRow, table.columns.at(-1));
       continue;
     }

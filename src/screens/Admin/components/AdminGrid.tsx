@@ -4,6 +4,8 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {Card} from '../../../components/Card';
+import {Row} from '../../../components/Row';
+import {TextButton} from '../../../components/TextButton';
 import {SIZES} from '../../../theme/sizes';
 import {AdminTile} from './AdminTile';
 
@@ -11,15 +13,38 @@ export function AdminGrid(): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   return (
-    <Card>
-      <AppText variant="bodyStrong" role="heading">
-        {t('admin.title')}
-      </AppText>
+    <Card style={styles.card}>
+      <Row isSpread>
+        <AppText variant="bodyStrong" role="heading">
+          {t('admin.title')}
+        </AppText>
+        <TextButton
+          label={t('admin.settings.title')}
+          onPress={() => navigation.navigate('OperatorSettings')}
+        />
+      </Row>
       <View style={styles.grid}>
         <AdminTile
           icon="gavel"
           label={t('admin.violationCodes.tile')}
           onPress={() => navigation.navigate('ViolationCodes')}
+        />
+        <AdminTile
+          icon="map-marker-radius"
+          label={t('admin.zones.title')}
+          onPress={() => navigation.navigate('Zones')}
+        />
+        <AdminTile
+          icon="card-account-details"
+          tone="success"
+          label={t('admin.permits.title')}
+          onPress={() => navigation.navigate('Permits')}
+        />
+        <AdminTile
+          icon="alert-octagon"
+          tone="danger"
+          label={t('admin.scofflaws.title')}
+          onPress={() => navigation.navigate('Scofflaws')}
         />
       </View>
     </Card>
@@ -27,5 +52,6 @@ export function AdminGrid(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  card: {paddingTop: 2, gap: 0},
   grid: {flexDirection: 'row', flexWrap: 'wrap', rowGap: SIZES.gap, marginHorizontal: -SIZES.gap},
 });
