@@ -24,13 +24,11 @@ export async function searchPlates(
   const fragment = normalizePlate(text);
   const matches: PlateMatch[] = [];
   for (const list of lists) {
-    // The subquery scans the plate index, so only the matching rows' JSON is read.
+    // `plate` is a generated column. Scanning its index avoids parsing the JSON of every row.
     const {rows} = await sql<{data: Json<PlateMatch>}>`
-      select data from ${sql.table(list)} where rowid in (
-        select rowid from ${sql.table(list)} indexed by ${sql.id(`${list}_plate`)}
-        where plate > '' and instr(plate, ${fragment})
-        order by instr(plate, ${fragment}), plate limit ${limit}
-      )
+      select data from ${sql.table(list)} indexed by ${sql.id(`${list}_plate`)}
+      where instr(plate, ${fragment})
+      order by instr(plate, ${fragment}), plate limit ${limit}
     `.execute(database);
     matches.push(...rows.map(parseDataColumn));
   }

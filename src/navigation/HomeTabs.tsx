@@ -56,6 +56,7 @@ export function HomeTabs(): ReactElement {
         tabBarLabelStyle: styles.label,
         tabBarBadgeStyle: [
           styles.label,
+          styles.badge,
           {backgroundColor: colors.dangerFill, color: colors.onFill},
         ],
         tabBarStyle: [styles.bar, {height: TAB_BAR_HEIGHT + insets.bottom}],
@@ -105,6 +106,7 @@ export function HomeTabs(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  badge: {top: -6, end: -8},
   bar: {paddingTop: 4, borderTopWidth: 1, elevation: 0},
   // The font file carries the weight. Another `fontWeight` would select the system font on Android.
   label: {...TEXT_STYLES.small, fontWeight: 'normal'},

@@ -12,8 +12,9 @@ export const {useGetChalkFormContextQuery, useListVehicleTimersQuery, useListZon
   localApi.injectEndpoints({
     endpoints: build => ({
       // It has no tags, so a download cannot turn an open form into a recheck or the reverse.
-      getChalkFormContext: build.query<ChalkFormContext, Vehicle>({
-        queryFn: callService(async ({chalkService}, vehicle) => ({
+      // `routeKey` keeps a new screen from using the result of one that is still closing.
+      getChalkFormContext: build.query<ChalkFormContext, {vehicle: Vehicle; routeKey: string}>({
+        queryFn: callService(async ({chalkService}, {vehicle}) => ({
           timer: await chalkService.findTimer(vehicle),
           lastLocationText: await chalkService.getLastLocationText(),
         })),

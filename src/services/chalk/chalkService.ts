@@ -91,8 +91,7 @@ export function createChalkService(
       kind: 'chalkMark',
       recordId: mark.id,
       authorId: sessionStore.requireSession().officer.id,
-      // Not the plate: an attendant on a shared phone sees this label in Sync Status.
-      label: mark.locationText ?? '',
+      label: mark.plate,
       payload: mark,
       createdAt: mark.clearedAt ?? mark.markedAt,
     });

@@ -4,18 +4,21 @@ import {ListRow} from '../../../components/ListRow';
 import {SyncStatePill} from '../../../components/SyncStatePill';
 import {useFormatter} from '../../../context/LocaleContext';
 import type {OutboxItem} from '../../../database/outbox';
+import {useSession} from '../../../hooks/useSession';
 import {getFailureMessage} from '../../../i18n/getFailureMessage';
 import {joinParts} from '../../../i18n/joinParts';
 
 export function OutboxItemRow({item, now}: {item: OutboxItem; now: Date}): ReactElement {
   const {t} = useTranslation();
   const {formatRecentTime} = useFormatter();
+  // On a shared phone, the labels of an officer's queued records hold plates.
+  const isLabelVisible = useSession().officer.role !== 'attendant' || item.kind === 'scan';
   const errorText =
     item.errorCode &&
     getFailureMessage(t, {code: item.errorCode, message: item.errorMessage ?? ''});
   return (
     <ListRow
-      title={joinParts([t(`sync.kinds.${item.kind}`), item.label])}
+      title={joinParts([t(`sync.kinds.${item.kind}`), isLabelVisible && item.label])}
       subtitle={joinParts([formatRecentTime(item.createdAt, now), errorText], '\n')}
       trailing={<SyncStatePill syncState={item.state} />}
     />

@@ -11,7 +11,7 @@ import {RecheckForm} from './RecheckForm';
 /** Rechecks a vehicle that has a mark in the current zone, and marks one that has none. */
 export function ChalkScreen({navigation, route}: ScreenProps<'Chalk'>): ReactElement {
   const {vehicle} = route.params;
-  const query = useGetChalkFormContextQuery(vehicle);
+  const query = useGetChalkFormContextQuery({vehicle, routeKey: route.key});
   const [valuesFromRecheck, setValuesFromRecheck] = useState<Partial<ChalkDraft>>();
 
   if (!query.data) {

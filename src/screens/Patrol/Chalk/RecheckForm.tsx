@@ -105,11 +105,11 @@ export function RecheckForm({timer, onIssueTicket, onNewMark, onDone}: Props): R
         <Banner
           tone="accent"
           icon="tire"
-          title={joinParts([
+          title={t('chalk.recheckHint')}
+          message={joinParts([
             t('chalk.chalkedAt', {time: formatRecentTime(mark.markedAt, now)}),
             mark.locationText,
           ])}
-          message={t('chalk.recheckHint')}
         />
       )}
       <WheelField name="frontPos" value={frontPos} onChange={setFrontPos} recheck={recheck} />

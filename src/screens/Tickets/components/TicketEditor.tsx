@@ -12,6 +12,7 @@ import {usePhotoInput} from '../../../hooks/usePhotoInput';
 import {useSchemaForm} from '../../../hooks/useSchemaForm';
 import {generateId} from '../../../services/generateId';
 import {useSaveRecheck} from '../useSaveRecheck';
+import {ChalkEvidenceField} from './ChalkEvidenceField';
 import {RecheckSheet} from './RecheckSheet';
 import {TicketFields} from './TicketFields';
 import {VehicleDetailFields} from './VehicleDetailFields';
@@ -59,6 +60,7 @@ export function TicketEditor({initialValues, onIssued}: Props): ReactElement {
           isDisabled: photoInput.isBusy,
         },
       ]}>
+      <ChalkEvidenceField form={form} initialValues={initialValues} />
       <TicketFields control={form.control} gpsStatus={draft.gps.status} />
       <PhotoField input={photoInput} />
       <VehicleDetailFields control={form.control} />
