@@ -1,0 +1,39 @@
+import {createApiKeyClient, createUserClient} from '../../dev/backend/clients';
+import {OFFICER} from '../../dev/seed/testLogins';
+import {DOWNTOWN} from '../../dev/seed/town';
+import {buildFeedSession} from './sessionBuilders';
+import {startTestBackend} from './testBackend';
+
+/** A new feed. `postSessions` sends one batch, with each argument as overrides of a valid row. */
+export async function createFeed(backend) {
+  const client = await createApiKeyClient(backend, 'feed');
+  return Object.assign(client, {
+    async postSessions(...rows) {
+      const sessions = rows.map(buildFeedSession);
+      return (await client.post('/feeds/sessions', {sessions})).data;
+    },
+  });
+}
+
+/** A backend with a feed and an officer. `getPlateStatus` defaults to ABC123 CA in Downtown. */
+export async function startFeedBackend(options) {
+  const backend = await startTestBackend(options);
+  const officer = await createUserClient(backend, OFFICER);
+  return {
+    backend,
+    officer,
+    feed: await createFeed(backend),
+    async getPlateStatus(overrides) {
+      const params = {plate: 'ABC123', state: 'CA', zoneId: DOWNTOWN.id, ...overrides};
+      return (await officer.get('/plate-status', {params})).data;
+    },
+  };
+}
+
+export async function setStaleAfterMin(backend, feed, staleAfterMin) {
+  await backend.database
+    .updateTable('apiKeys')
+    .set({staleAfterMin})
+    .where('id', '=', feed.id)
+    .execute();
+}
