@@ -13,6 +13,8 @@ import {PermitFormScreen} from '../screens/Admin/Permits/PermitFormScreen';
 import {PermitsScreen} from '../screens/Admin/Permits/PermitsScreen';
 import {ScofflawFormScreen} from '../screens/Admin/Scofflaws/ScofflawFormScreen';
 import {ScofflawsScreen} from '../screens/Admin/Scofflaws/ScofflawsScreen';
+import {StaffFormScreen} from '../screens/Admin/Staff/StaffFormScreen';
+import {StaffScreen} from '../screens/Admin/Staff/StaffScreen';
 import {ViolationCodeFormScreen} from '../screens/Admin/ViolationCodes/ViolationCodeFormScreen';
 import {ViolationCodesScreen} from '../screens/Admin/ViolationCodes/ViolationCodesScreen';
 import {ZoneFormScreen} from '../screens/Admin/Zones/ZoneFormScreen';
@@ -73,6 +75,8 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="ShiftStart" component={ShiftStartScreen} />
           <Stack.Screen name="SignIn" component={SignInScreen} />
+          <Stack.Screen name="Staff" component={StaffScreen} />
+          <Stack.Screen name="StaffForm" component={StaffFormScreen} />
           <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
           <Stack.Screen name="TicketDetail" component={TicketDetailScreen} />
           <Stack.Screen name="ViolationCodeForm" component={ViolationCodeFormScreen} />

@@ -1,4 +1,5 @@
 import type {ImportResource} from '@curbmark/domain/imports';
+import type {Officer} from '@curbmark/domain/officer';
 import type {Vehicle} from '@curbmark/domain/plate';
 import type {Permit, ScofflawEntry, ViolationCode, Zone} from '@curbmark/domain/reference';
 import type {ReportDraft} from '@curbmark/domain/report';
@@ -39,6 +40,8 @@ export type RootStackParams = {
   Settings: undefined;
   ShiftStart: undefined;
   SignIn: undefined;
+  Staff: undefined;
+  StaffForm: {officer?: Officer};
   SyncStatus: undefined;
   TicketDetail: {ticketId: string};
   ViolationCodeForm: {violationCode?: ViolationCode};

@@ -15,6 +15,7 @@ export {default as patrol} from './patrol.json';
 export {default as printing} from './printing.json';
 export {default as reports} from './reports.json';
 export {default as shift} from './shift.json';
+export {default as staff} from './staff.json';
 export {default as sync} from './sync.json';
 export {default as tickets} from './tickets.json';
 export {default as validation} from './validation.json';

@@ -46,6 +46,11 @@ export function AdminGrid(): ReactElement {
           label={t('admin.scofflaws.title')}
           onPress={() => navigation.navigate('Scofflaws')}
         />
+        <AdminTile
+          icon="account-group"
+          label={t('staff.title')}
+          onPress={() => navigation.navigate('Staff')}
+        />
       </View>
     </Card>
   );
