@@ -15,7 +15,7 @@ export type PlateWarning =
   | SimilarPayment
   | {kind: 'otherZone' | 'unmappedZone'; session: ParkingSession}
   | {kind: 'gracePeriod'; graceEndAt: string}
-  | {kind: 'staleFeed'; feed: StaleFeed}
+  | {kind: 'staleFeed'; feeds: StaleFeed[]}
   | {kind: 'ticketedToday'; ticket: TicketSummary};
 
 export interface PlateWarningInput {
@@ -60,10 +60,9 @@ function listSessionWarnings({status, zone, now}: PlateWarningInput): PlateWarni
 }
 
 function listPossiblePayments({plate, records, now}: PlateWarningInput): PlateWarning[] {
-  return [
-    ...listSimilarPayments(records, plate, now),
-    ...records.staleFeeds.map(feed => ({kind: 'staleFeed' as const, feed})),
-  ];
+  const payments = listSimilarPayments(records, plate, now);
+  const feeds = records.staleFeeds;
+  return feeds.length > 0 ? [...payments, {kind: 'staleFeed', feeds}] : payments;
 }
 
 /** Warnings inform the officer; none changes `status`. */

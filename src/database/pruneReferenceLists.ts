@@ -1,10 +1,15 @@
-import {getDownloadCutoffs, type ReferenceListName} from '@curbmark/domain/referencePage';
+import {
+  getDownloadCutoffs,
+  type DownloadCutoffs,
+  type ReferenceListName,
+} from '@curbmark/domain/referencePage';
 import {sql, type RawBuilder} from 'kysely';
 import type {Database} from './schema';
 
 /** Each condition starts with an indexed column, because this runs after every download. */
-function listExpiryConditions(serverTime: string): [ReferenceListName, RawBuilder<boolean>][] {
-  const cutoffs = getDownloadCutoffs(serverTime);
+function listExpiryConditions(
+  cutoffs: DownloadCutoffs,
+): [ReferenceListName, RawBuilder<boolean>][] {
   const timeLimitMin = sql`coalesce(
     (select zones.data ->> 'timeLimitMin' from zones where zones.id = chalkMarks.zoneId), 0)`;
   const chalkDueAt = sql`strftime('%Y-%m-%dT%H:%M:%fZ', markedAt, ${timeLimitMin} || ' minutes')`;
@@ -24,6 +29,20 @@ function listExpiryConditions(serverTime: string): [ReferenceListName, RawBuilde
   ];
 }
 
+/** A ticket of this device can outlast its downloaded summary, which holds a supervisor's void. */
+async function copyVoidsToLocalTickets(
+  transaction: Database,
+  cutoffs: DownloadCutoffs,
+): Promise<void> {
+  await sql`
+    update localTickets set data = json_set(localTickets.data,
+      '$.status', 'voided', '$.voidReason', summary.data ->> 'voidReason')
+    from tickets as summary
+    where summary.id = localTickets.id
+      and summary.issuedAt < ${cutoffs.recordCreatedAt} and summary.data ->> 'status' = 'voided'
+  `.execute(transaction);
+}
+
 /**
  * Deletes the rows that a full download at `serverTime` would leave out. Returns the names of the
  * lists that changed.
@@ -32,8 +51,10 @@ export async function pruneReferenceLists(
   transaction: Database,
   serverTime: string,
 ): Promise<ReferenceListName[]> {
+  const cutoffs = getDownloadCutoffs(serverTime);
+  await copyVoidsToLocalTickets(transaction, cutoffs);
   const changedLists: ReferenceListName[] = [];
-  for (const [name, isExpired] of listExpiryConditions(serverTime)) {
+  for (const [name, isExpired] of listExpiryConditions(cutoffs)) {
     const deletedRows = await transaction
       .deleteFrom(name)
       .where(isExpired)

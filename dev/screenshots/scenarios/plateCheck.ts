@@ -53,7 +53,7 @@ export const runScenario: Scenario = async (session, captureState) => {
 
   await checkPlateLive(app, LATE_PAYER.plate);
   await app.pressControl('Issue Ticket');
-  await fillTicketForm(app);
+  await app.fillField('Location', '124 Main St');
   await applyDriverAction(session.backend, {...LATE_PAYER, action: 'pay'});
   await app.pressControl('Save');
   await app.waitForText('Issue anyway');
@@ -65,9 +65,7 @@ export const runScenario: Scenario = async (session, captureState) => {
   await app.waitForText('Within the grace period');
   await captureState(app, 'grace-period');
 
-  await app.pressControl('State');
-  await app.page.getByRole('textbox').last().fill('Nevada');
-  await app.page.getByRole('radio', {name: 'Nevada'}).click();
+  await app.findElement('State').selectOption('NV');
   await checkPlateLive(app, '771WCX');
   await app.pressControl('Issue Ticket');
   await fillTicketForm(app);

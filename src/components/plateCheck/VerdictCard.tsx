@@ -2,9 +2,10 @@ import type {Vehicle} from '@curbmark/domain/plate';
 import type {PlateStatus} from '@curbmark/domain/plateStatus';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {useFormatter} from '../../context/LocaleContext';
 import {useColors} from '../../context/ThemeContext';
+import {preventLineBreaks} from '../../i18n/preventLineBreaks';
 import {SIZES} from '../../theme/sizes';
 import {AppText} from '../AppText';
 import {Card} from '../Card';
@@ -13,6 +14,9 @@ import {PlateBadge} from '../PlateBadge';
 import {Row} from '../Row';
 import {usePlateCheckText} from './usePlateCheckText';
 import {VERDICT_ICONS} from './verdictIcons';
+
+/** In a narrower window, a headline leaves no room for the plate beside it. */
+const MIN_HEADLINE_WIDTH = 360;
 
 const FRESHNESS_ICONS = {
   live: 'access-point',
@@ -45,12 +49,14 @@ export function VerdictCard({
   const colors = useColors();
   const {formatRecentTime} = useFormatter();
   const {describeStatus} = usePlateCheckText(now);
+  const headingVariant = useWindowDimensions().width < MIN_HEADLINE_WIDTH ? 'title' : 'headline';
+  const cachedTime = preventLineBreaks(formatRecentTime(cachedAt, now));
   return (
     <Card fill={status.verdict === 'legal' ? 'successFill' : 'dangerFill'} style={styles.card}>
       <Row isSpread isWrapping>
         <Row gap={6}>
           <Icon name={VERDICT_ICONS[status.verdict]} color="onFill" size={26} />
-          <AppText variant="headline" color="onFill" role="heading" aria-live="assertive">
+          <AppText variant={headingVariant} color="onFill" role="heading" aria-live="assertive">
             {t(`patrol.verdicts.${status.verdict}`)}
           </AppText>
         </Row>
@@ -63,7 +69,7 @@ export function VerdictCard({
         <Row gap={4} style={styles.freshness}>
           <Icon name={FRESHNESS_ICONS[freshness]} color="onFill" size={14} />
           <AppText variant="caption" color="onFill">
-            {t(`patrol.freshness.${freshness}`, {time: formatRecentTime(cachedAt, now)})}
+            {t(`patrol.freshness.${freshness}`, {time: cachedTime})}
           </AppText>
         </Row>
         {action}

@@ -1,3 +1,4 @@
+import type {StaleFeed} from '@curbmark/domain/parkingSession';
 import type {PlateWarning} from '@curbmark/domain/plateWarnings';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -31,6 +32,13 @@ export function WarningBanner({warning, plate, now}: Props): ReactElement {
   const {formatRecentTime} = useFormatter();
   const {describeActiveSession, describeSessionZone} = usePlateCheckText(now);
 
+  function describeStaleFeed({name, lastActiveAt}: StaleFeed): string {
+    return t('patrol.warnings.staleFeed.message', {
+      name,
+      time: formatRecentTime(lastActiveAt, now),
+    });
+  }
+
   function renderMessage(): ReactNode {
     switch (warning.kind) {
       case 'gracePeriod':
@@ -38,10 +46,7 @@ export function WarningBanner({warning, plate, now}: Props): ReactElement {
           time: formatRecentTime(warning.graceEndAt, now),
         });
       case 'staleFeed':
-        return t('patrol.warnings.staleFeed.message', {
-          name: warning.feed.name,
-          time: formatRecentTime(warning.feed.lastActiveAt, now),
-        });
+        return warning.feeds.map(describeStaleFeed).join('\n');
       case 'ticketedToday': {
         const {violationCode, issuedAt, locationText} = warning.ticket;
         return joinParts([violationCode, formatRecentTime(issuedAt, now), locationText]);

@@ -6,6 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {useFormatter} from '../../context/LocaleContext';
 import {useShift} from '../../hooks/useShift';
 import {joinParts} from '../../i18n/joinParts';
+import {preventLineBreaks} from '../../i18n/preventLineBreaks';
 import {useListZonesQuery} from '../../redux/endpoints/referenceEndpoints';
 
 interface PlateCheckText {
@@ -39,13 +40,14 @@ export function usePlateCheckText(now: Date): PlateCheckText {
   function describeActiveSession({source, startAt, endAt}: ParkingSession): string {
     return t(endAt ? 'patrol.session.until' : 'patrol.session.runningSince', {
       source: t(`patrol.sources.${source}`),
-      time: formatRecentTime(endAt ?? startAt, now),
+      time: preventLineBreaks(formatRecentTime(endAt ?? startAt, now)),
     });
   }
 
   function describeTimeLeft(endAt: string): string {
     const remainingMin = Math.ceil((Date.parse(endAt) - now.getTime()) / MINUTE_MS);
-    return t('patrol.session.timeLeft', {duration: formatDuration(remainingMin * MINUTE_MS)});
+    const duration = formatDuration(remainingMin * MINUTE_MS);
+    return preventLineBreaks(t('patrol.session.timeLeft', {duration}));
   }
 
   function describeEndedSession(session: ParkingSession): string {
@@ -65,7 +67,7 @@ export function usePlateCheckText(now: Date): PlateCheckText {
         status.verdict === 'legal' ? 'patrol.permit.validThrough' : 'patrol.permit.endedOn',
         {
           name: getPermitName(status.permit),
-          date: formatDate(status.permit.validTo),
+          date: preventLineBreaks(formatDate(status.permit.validTo)),
         },
       );
     }
