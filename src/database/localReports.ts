@@ -1,3 +1,4 @@
+import {getDownloadCutoffs} from '@curbmark/domain/referencePage';
 import type {TowBootReport} from '@curbmark/domain/report';
 import {sql, type GeneratedAlways} from 'kysely';
 import orderBy from 'lodash/orderBy';
@@ -21,6 +22,8 @@ export interface MergedReport extends TowBootReport {
   syncState: SyncState;
 }
 
+export const REPORT_CHANGED_AT = sql<string>`coalesce(data ->> 'releasedAt', data ->> 'reportedAt')`;
+
 /** An existing row keeps its `shiftId`. */
 export async function upsertLocalReport(
   database: Database,
@@ -40,6 +43,7 @@ export async function listMergedReports(
   database: Database,
   column: 'id' | 'plate',
   value: string,
+  now: Date,
 ): Promise<MergedReport[]> {
   const downloadedReports = await findReferenceRecords(database, 'reports', column, [value]);
   const localRows = await database
@@ -49,6 +53,14 @@ export async function listMergedReports(
     )
     .select(['local.id', 'local.data', 'outbox.state'])
     .where(`local.${column}`, '=', value)
+    // The download drops an old report once it is released, which must not uncover a stale copy.
+    .where(eb =>
+      eb('outbox.id', 'is not', null).or(
+        REPORT_CHANGED_AT,
+        '>=',
+        getDownloadCutoffs(now).recordCreatedAt,
+      ),
+    )
     .execute();
 
   const localReports = localRows.map((row): MergedReport => {

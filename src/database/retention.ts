@@ -1,4 +1,5 @@
 import {sql} from 'kysely';
+import {REPORT_CHANGED_AT} from './localReports';
 import type {Database} from './schema';
 
 const QUEUED_IDS = sql`(select recordId from outbox)`;
@@ -17,7 +18,7 @@ export async function deleteSyncedRecords(database: Database, cutoff: string): P
   // A boot that is still on the vehicle remains in the downloaded reports.
   await sql`
     delete from localReports
-    where coalesce(data ->> 'releasedAt', data ->> 'reportedAt') < ${cutoff}
+    where ${REPORT_CHANGED_AT} < ${cutoff}
       and id not in ${QUEUED_IDS} and coalesce(data ->> 'photoId', '') not in ${QUEUED_IDS}
   `.execute(database);
 

@@ -24,7 +24,7 @@ export function ReportScreen({navigation, route}: ScreenProps<'Report'>): ReactE
   const {capabilities, reportService} = useServices();
   const {initialValues} = route.params;
   // The form has one ID for its lifetime, so saving it twice makes one report.
-  const [defaultValues] = useState(() => ({id: generateId(), ...initialValues}));
+  const [defaultValues] = useState(() => ({id: generateId(), locationText: '', ...initialValues}));
   const form = useSchemaForm(reportDraftSchema, defaultValues);
   const draft = useFormDraft('report', form, initialValues);
   const {action, plate, state, photoIds} = form.watch();

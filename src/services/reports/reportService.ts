@@ -26,8 +26,8 @@ export interface ReportService {
   listRecentTowCompanies(): Promise<string[]>;
 }
 
-async function getReport(database: Database, id: string): Promise<MergedReport> {
-  const [report] = await listMergedReports(database, 'id', id);
+async function getReport(database: Database, id: string, now: Date): Promise<MergedReport> {
+  const [report] = await listMergedReports(database, 'id', id, now);
   if (!report) {
     throw new ServiceError('notFound', `No report has id ${id}`);
   }
@@ -78,22 +78,23 @@ export function createReportService(core: CoreServices): ReportService {
     },
     releaseBoot(id) {
       return syncService.commitRecords(['localReports'], async transaction => {
-        const {syncState, ...report} = await getReport(transaction, id);
+        const now = clock.getCurrentTime();
+        const {syncState, ...report} = await getReport(transaction, id, now);
         if (report.releasedAt) {
           return;
         }
         const releasedReport = {
           ...report,
-          releasedAt: clock.getCurrentTime().toISOString(),
+          releasedAt: now.toISOString(),
           releasedById: sessionStore.requireSession().officer.id,
         };
         await upsertLocalReport(transaction, releasedReport, null);
         await enqueueReport(transaction, releasedReport);
       });
     },
-    getReport: id => getReport(database, id),
+    getReport: id => getReport(database, id, clock.getCurrentTime()),
     async listVehicleReports({plate, state}) {
-      const reports = await listMergedReports(database, 'plate', plate);
+      const reports = await listMergedReports(database, 'plate', plate, clock.getCurrentTime());
       return reports.filter(report => report.state === state);
     },
     listRecentTowCompanies: () => listRecentTowCompanies(database, TOW_COMPANY_LIMIT),
