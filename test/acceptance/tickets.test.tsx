@@ -57,4 +57,5 @@ it('check 11: the plate "A" shows a validation error and stores nothing', async 
   expect(await screen.findByText('Enter 2 to 8 letters or digits.')).toBeOnTheScreen();
   expect(await database.selectFrom('localTickets').selectAll().execute()).toEqual([]);
   expect(await database.selectFrom('outbox').selectAll().execute()).toEqual([]);
+  expect(await database.selectFrom('drafts').selectAll().execute()).toEqual([]);
 });

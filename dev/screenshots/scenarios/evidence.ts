@@ -17,7 +17,7 @@ export const runScenario: Scenario = async (session, captureState) => {
   await checkPlate(app, 'XYZ789');
   await app.pressControl('Issue Ticket');
   await app.pressControl('Take photo');
-  await app.findElement('Open settings').scrollIntoViewIfNeeded();
+  await app.waitForText('Open settings');
   await captureState(app, 'permissions-denied');
 
   await grantPermissions(true);

@@ -16,10 +16,16 @@ import {TextButton} from '../TextButton';
 import {Touchable} from '../Touchable';
 import {PhotoThumbnail, thumbnailStyles} from './PhotoThumbnail';
 
-/** Extends the badge to a full touch target, mostly away from its thumbnail. */
-const REMOVE_HIT_SLOP = {top: 14, right: 14, bottom: 10, left: 10};
+/** Extends the badge to a full touch target that leaves the middle of its thumbnail free. */
+const REMOVE_HIT_SLOP = {top: 16, right: 16, bottom: 8, left: 8};
 
-export function PhotoField({input}: {input: PhotoInput}): ReactElement {
+interface Props {
+  input: PhotoInput;
+  /** Set while the form is being saved, when a change would no longer reach the record. */
+  isDisabled: boolean;
+}
+
+export function PhotoField({input, isDisabled}: Props): ReactElement {
   const {t} = useTranslation();
   const colors = useColors();
   const [openSettings] = useAsyncAction(useServices().capabilities.permissions.openAppSettings);
@@ -34,7 +40,16 @@ export function PhotoField({input}: {input: PhotoInput}): ReactElement {
 
   return (
     <>
-      <View>
+      {deniedPermission && (
+        <Banner
+          tone="warning"
+          icon="camera-off"
+          title={t(`evidence.denied.${deniedPermission}.title`)}
+          message={t(`evidence.denied.${deniedPermission}.message`)}>
+          <Button variant="secondary" label={t('common.openSettings')} onPress={openSettings} />
+        </Banner>
+      )}
+      <View style={isDisabled && styles.disabled}>
         <Row isSpread style={styles.header}>
           <AppText variant="label">
             {t('evidence.photos', {count: maxCount})}{' '}
@@ -54,7 +69,10 @@ export function PhotoField({input}: {input: PhotoInput}): ReactElement {
                 disabled={isBusy}
                 hitSlop={REMOVE_HIT_SLOP}
                 onPress={() => setPhotoIdToRemove(photoId)}
-                style={[styles.removeBadge, {backgroundColor: colors.scrim}]}>
+                style={[
+                  styles.removeBadge,
+                  {backgroundColor: colors.ink, borderColor: colors.onFill},
+                ]}>
                 <Icon name="close" color="onFill" size={16} />
               </Touchable>
             </PhotoThumbnail>
@@ -80,15 +98,6 @@ export function PhotoField({input}: {input: PhotoInput}): ReactElement {
           )}
         </Row>
       </View>
-      {deniedPermission && (
-        <Banner
-          tone="warning"
-          icon="camera-off"
-          title={t(`evidence.denied.${deniedPermission}.title`)}
-          message={t(`evidence.denied.${deniedPermission}.message`)}>
-          <Button variant="secondary" label={t('common.openSettings')} onPress={openSettings} />
-        </Banner>
-      )}
       {photoIdToRemove && (
         <ConfirmSheet
           title={t('evidence.remove.title', {number: photoIds.indexOf(photoIdToRemove) + 1})}
@@ -108,6 +117,14 @@ export function PhotoField({input}: {input: PhotoInput}): ReactElement {
 const styles = StyleSheet.create({
   // The gallery button's touch target is taller than a field's label, and overlaps the gaps around it.
   header: {minHeight: SIZES.touchTarget, marginTop: -SIZES.gap, marginBottom: -SIZES.smallGap},
+  disabled: {pointerEvents: 'none'},
   addTile: {borderWidth: 1, borderStyle: 'dashed'},
-  removeBadge: {position: 'absolute', top: 3, right: 3, padding: 4, borderRadius: SIZES.pillRadius},
+  removeBadge: {
+    position: 'absolute',
+    top: -4,
+    right: -4,
+    padding: 3,
+    borderWidth: 1,
+    borderRadius: SIZES.pillRadius,
+  },
 });

@@ -1,3 +1,4 @@
+import {skipToken} from '@reduxjs/toolkit/query';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StatusBar, StyleSheet} from 'react-native';
@@ -7,14 +8,16 @@ import {IconButton} from '../../components/IconButton';
 import {Row} from '../../components/Row';
 import {useColors} from '../../context/ThemeContext';
 import type {ScreenProps} from '../../navigation/routes';
-import {FullScreenPhoto} from './components/FullScreenPhoto';
+import {useGetPhotoUriQuery} from '../../redux/endpoints/photoEndpoints';
+import {PhotoPlaceholder} from './components/PhotoPlaceholder';
+import {ZoomableImage} from './components/ZoomableImage';
 
 export function PhotoViewerScreen({navigation, route}: ScreenProps<'PhotoViewer'>): ReactElement {
   const {t} = useTranslation();
   const colors = useColors();
   const {photoIds, initialIndex} = route.params;
   const [index, setIndex] = useState(initialIndex);
-  const photoId = photoIds[index];
+  const query = useGetPhotoUriQuery(photoIds[index] ?? skipToken);
   const hasSeveralPhotos = photoIds.length > 1;
 
   function moveIndex(offset: number): void {
@@ -35,7 +38,19 @@ export function PhotoViewerScreen({navigation, route}: ScreenProps<'PhotoViewer'
           {t('evidence.photoPosition', {number: index + 1, total: photoIds.length})}
         </AppText>
       </Row>
-      {photoId && <FullScreenPhoto key={photoId} photoId={photoId} onSwipe={moveIndex} />}
+      {query.currentData ? (
+        <ZoomableImage
+          key={index}
+          uri={query.currentData}
+          label={t('evidence.photo')}
+          onSwipe={moveIndex}
+        />
+      ) : (
+        <PhotoPlaceholder
+          error={query.isFetching ? undefined : query.error}
+          onRetry={query.refetch}
+        />
+      )}
       <Row style={styles.bar}>
         {hasSeveralPhotos && (
           <IconButton
@@ -46,7 +61,7 @@ export function PhotoViewerScreen({navigation, route}: ScreenProps<'PhotoViewer'
           />
         )}
         <AppText variant="caption" color="onFill" isCentered style={styles.fill}>
-          {t('evidence.zoomHint')}
+          {query.currentData !== undefined && t('evidence.zoomHint')}
         </AppText>
         {hasSeveralPhotos && (
           <IconButton

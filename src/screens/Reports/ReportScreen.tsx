@@ -49,6 +49,10 @@ export function ReportScreen({navigation, route}: ScreenProps<'Report'>): ReactE
   const [saveReport, isChecking] = useAsyncAction(
     form.handleSubmit(async values => {
       const check = needsBootCheck ? await bootCheck.refetch().unwrap() : null;
+      if (!navigation.isFocused()) {
+        // The officer discarded the form during the request.
+        return;
+      }
       if (check && (!check.isLive || check.eligibility !== 'eligible')) {
         setUnconfirmedBoot(values);
       } else {
@@ -71,7 +75,7 @@ export function ReportScreen({navigation, route}: ScreenProps<'Report'>): ReactE
       <ReportFields control={form.control} gpsStatus={draft.gps.status}>
         {needsBootCheck && <BootCheckBanner check={bootCheck.currentData} />}
       </ReportFields>
-      <PhotoField input={photoInput} />
+      <PhotoField input={photoInput} isDisabled={isChecking || isSubmitting} />
       <DiscardChangesGuard hasChanges={draft.hasChanges} onDiscard={draft.discardDraft} />
       {unconfirmedBoot && (
         <ConfirmSheet

@@ -62,7 +62,7 @@ export function TicketEditor({initialValues, onIssued}: Props): ReactElement {
       ]}>
       <ChalkEvidenceField form={form} initialValues={initialValues} />
       <TicketFields control={form.control} gpsStatus={draft.gps.status} />
-      <PhotoField input={photoInput} />
+      <PhotoField input={photoInput} isDisabled={isSaving} />
       <VehicleDetailFields control={form.control} />
       {recheckQuestion && <RecheckSheet {...recheckQuestion} />}
       <DiscardChangesGuard hasChanges={draft.hasChanges} onDiscard={draft.discardDraft} />

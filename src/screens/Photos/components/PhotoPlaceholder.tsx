@@ -6,26 +6,21 @@ import {Button} from '../../../components/Button';
 import {Icon} from '../../../components/Icon';
 import {useColors} from '../../../context/ThemeContext';
 import {getFailureMessage} from '../../../i18n/getFailureMessage';
-import {useGetPhotoUriQuery} from '../../../redux/endpoints/photoEndpoints';
+import type {Failure} from '../../../services/errors';
 import {SIZES} from '../../../theme/sizes';
-import {ZoomableImage} from './ZoomableImage';
 
 interface Props {
-  photoId: string;
-  onSwipe(offset: 1 | -1): void;
+  /** Undefined while the photo is loading. */
+  error: Partial<Failure> | undefined;
+  onRetry(): void;
 }
 
-export function FullScreenPhoto({photoId, onSwipe}: Props): ReactElement {
+export function PhotoPlaceholder({error, onRetry}: Props): ReactElement {
   const {t} = useTranslation();
   const colors = useColors();
-  const {data: uri, error, isFetching, refetch} = useGetPhotoUriQuery(photoId);
-
-  if (uri) {
-    return <ZoomableImage uri={uri} label={t('evidence.photo')} onSwipe={onSwipe} />;
-  }
   return (
     <View style={styles.message}>
-      {error && !isFetching ? (
+      {error ? (
         <>
           <Icon name="image-off-outline" color="onFill" size={48} />
           <AppText color="onFill" isCentered>
@@ -34,7 +29,7 @@ export function FullScreenPhoto({photoId, onSwipe}: Props): ReactElement {
           <Button
             variant="tinted"
             label={t('common.tryAgain')}
-            onPress={refetch}
+            onPress={onRetry}
             style={styles.button}
           />
         </>
