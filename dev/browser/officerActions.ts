@@ -35,4 +35,5 @@ export async function issueTicket(
   await fillTicketForm(app, violationCode);
   await app.pressControl('Save');
   await app.waitForText('Issued');
+  await app.waitForText(/^(Printed|Print failed.*)$/);
 }

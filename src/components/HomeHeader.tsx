@@ -4,6 +4,7 @@ import {SIZES} from '../theme/sizes';
 import {COMPACT_FONT_SCALE} from '../theme/typography';
 import {AppText} from './AppText';
 import {Icon} from './Icon';
+import {PrinterIndicator} from './printing/PrinterIndicator';
 import {Row} from './Row';
 import {SyncBadge} from './SyncBadge';
 import {Touchable} from './Touchable';
@@ -51,6 +52,7 @@ export function HomeHeader({title, subtitle, titleAction}: Props): ReactElement 
         <View style={styles.titles}>{titles}</View>
       )}
       <SyncBadge />
+      <PrinterIndicator />
     </Row>
   );
 }

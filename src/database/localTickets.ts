@@ -43,6 +43,7 @@ export interface TicketFilter {
   vehicle?: Vehicle;
   issuedFrom?: string;
   issuedBefore?: string;
+  isUnprinted?: boolean;
   /** Part of a plate or of a ticket number. */
   searchText?: string;
 }
@@ -116,6 +117,9 @@ function selectTickets(database: Database, filter: TicketFilter) {
   }
   if (filter.issuedBefore) {
     query = query.where('local.issuedAt', '<', filter.issuedBefore);
+  }
+  if (filter.isUnprinted) {
+    query = query.where('local.printCount', '=', 0);
   }
   if (filter.searchText) {
     const text = normalizePlate(filter.searchText);

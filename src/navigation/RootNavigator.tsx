@@ -28,6 +28,7 @@ import {SyncStatusScreen} from '../screens/More/SyncStatusScreen';
 import {ChalkScreen} from '../screens/Patrol/Chalk/ChalkScreen';
 import {ChalkTimersScreen} from '../screens/Patrol/ChalkTimers/ChalkTimersScreen';
 import {PhotoViewerScreen} from '../screens/Photos/PhotoViewerScreen';
+import {PrinterSetupScreen} from '../screens/Printer/PrinterSetupScreen';
 import {ReportDetailScreen} from '../screens/Reports/ReportDetailScreen';
 import {ReportScreen} from '../screens/Reports/ReportScreen';
 import {ShiftStartScreen} from '../screens/Shift/ShiftStartScreen';
@@ -68,6 +69,7 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="Permits" component={PermitsScreen} />
           <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
           <Stack.Screen name="PlateSearch" component={PlateSearchScreen} />
+          <Stack.Screen name="PrinterSetup" component={PrinterSetupScreen} />
           <Stack.Screen name="Report" component={ReportScreen} />
           <Stack.Screen name="ReportDetail" component={ReportDetailScreen} />
           <Stack.Screen name="ScofflawForm" component={ScofflawFormScreen} />

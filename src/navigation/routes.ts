@@ -33,6 +33,7 @@ export type RootStackParams = {
   Permits: undefined;
   PhotoViewer: {photoIds: string[]; initialIndex: number};
   PlateSearch: {initialText: string};
+  PrinterSetup: undefined;
   Report: {initialValues: Partial<ReportDraft> & Pick<ReportDraft, 'action'>};
   ReportDetail: {reportId: string};
   ScofflawForm: {entry?: ScofflawEntry};

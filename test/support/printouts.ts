@@ -5,6 +5,10 @@ import {decodeBarcodes} from '../../dev/standIns/barcodeImages';
 import {renderPrintout} from '../../dev/standIns/printer/renderPrintout';
 import {FIRMWARE_FACTORIES} from '../../dev/standIns/printer/virtualPrinter';
 
+prepareZXingModule({
+  overrides: {wasmBinary: readFileSync(require.resolve('zxing-wasm/full/zxing_full.wasm'))},
+});
+
 /** Interprets `bytes` as a printer would. Throws on an unknown command or an overlong line. */
 export function decodePrintouts(bytes, {language, widthDots}) {
   const printouts = [];
@@ -23,8 +27,6 @@ export async function renderImage(printout) {
 }
 
 export async function readQrCodes(printout) {
-  const wasmBinary = readFileSync(require.resolve('zxing-wasm/full/zxing_full.wasm'));
-  prepareZXingModule({overrides: {wasmBinary}, equalityFn: cached => 'wasmBinary' in cached});
   const png = await (await renderImage(printout)).png().toBuffer();
   return (await decodeBarcodes(new Blob([png]))).map(barcode => barcode.value);
 }

@@ -38,5 +38,6 @@ export async function issueTicket(plate) {
   await pressButton('Issue Ticket');
   await fillTicketForm();
   await pressButton('Save');
-  await screen.findByText('Issued');
+  // Printing queues the ticket again, so later steps must not race it.
+  await screen.findByText(/^(Printed|Not printed)$/);
 }

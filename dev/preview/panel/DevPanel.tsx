@@ -5,6 +5,7 @@ import {DeviceSection} from './DeviceSection';
 import {NotificationsSection} from './NotificationsSection';
 import {PassSection} from './PassSection';
 import {PaymentSection} from './PaymentSection';
+import {PrinterSection} from './PrinterSection';
 import {SignInSection} from './SignInSection';
 
 export function DevPanel({device}: SectionProps): ReactElement {
@@ -12,6 +13,7 @@ export function DevPanel({device}: SectionProps): ReactElement {
     <>
       <SignInSection device={device} />
       <DeviceSection device={device} />
+      <PrinterSection device={device} />
       <PassSection device={device} />
       <ClockSection device={device} />
       <PaymentSection />

@@ -7,10 +7,12 @@ import {useShift} from '../../hooks/useShift';
 import type {ScreenProps} from '../../navigation/routes';
 import {useListTicketsQuery} from '../../redux/endpoints/ticketEndpoints';
 import {TicketEditor} from './components/TicketEditor';
+import {usePrintTicket} from './usePrintTicket';
 
 export function IssueTicketScreen({navigation, route}: ScreenProps<'IssueTicket'>): ReactElement {
   const {t} = useTranslation();
   const shift = useShift();
+  const printTicket = usePrintTicket();
   const {data: [lastTicket] = [], isLoading} = useListTicketsQuery({
     filter: {shiftId: shift.id},
     limit: 1,
@@ -30,7 +32,10 @@ export function IssueTicketScreen({navigation, route}: ScreenProps<'IssueTicket'
         locationText: lastTicket?.zoneId === shift.currentZone.id ? lastTicket.locationText : '',
         ...route.params.initialValues,
       }}
-      onIssued={ticketId => navigation.replace('TicketDetail', {ticketId})}
+      onIssued={ticketId => {
+        printTicket(ticketId);
+        navigation.replace('TicketDetail', {ticketId});
+      }}
     />
   );
 }

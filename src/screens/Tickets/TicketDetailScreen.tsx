@@ -12,14 +12,20 @@ import {useSession} from '../../hooks/useSession';
 import type {ScreenProps} from '../../navigation/routes';
 import {useGetTicketQuery} from '../../redux/endpoints/ticketEndpoints';
 import {getVoidOption} from '../../services/tickets/getVoidOption';
+import {PrintFailureBanner} from './components/PrintFailureBanner';
+import {PrintStatePill} from './components/PrintStatePill';
 import {VoidBanner} from './components/VoidBanner';
 import {VoidTicketSheet} from './components/VoidTicketSheet';
+import {usePrintState} from './usePrintState';
+import {usePrintTicket} from './usePrintTicket';
 
 export function TicketDetailScreen({route}: ScreenProps<'TicketDetail'>): ReactElement {
   const {t} = useTranslation();
   const {ticketId} = route.params;
   const {officer} = useSession();
   const query = useGetTicketQuery(ticketId);
+  const printTicket = usePrintTicket();
+  const {isPrinting} = usePrintState(query.data);
   const [isVoidSheetOpen, setIsVoidSheetOpen] = useState(false);
   const voidOption = query.data ? getVoidOption(query.data, officer.role) : null;
 
@@ -38,13 +44,21 @@ export function TicketDetailScreen({route}: ScreenProps<'TicketDetail'>): ReactE
           variant: 'dangerSecondary',
           onPress: () => setIsVoidSheetOpen(true),
         },
+        {
+          label: t('printing.reprint'),
+          icon: 'printer',
+          onPress: () => printTicket(ticketId),
+          isLoading: isPrinting,
+        },
       ]}>
       <QueryView query={query}>
         {ticket => (
           <>
+            <PrintFailureBanner ticket={ticket} />
             <VoidBanner ticket={ticket} />
             <TicketSummaryCard ticket={ticket}>
               <SyncStatePill syncState={ticket.syncState} />
+              <PrintStatePill ticket={ticket} />
             </TicketSummaryCard>
             <TicketFacts ticket={ticket} origin={ticket.issueContext} />
             <PhotoStrip photoIds={ticket.photoIds} />

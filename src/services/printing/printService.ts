@@ -1,5 +1,5 @@
-import omit from 'lodash/omit';
-import {getLocalTicket, updateLocalTicket} from '../../database/localTickets';
+import type {Ticket} from '@curbmark/domain/ticket';
+import {getLocalTicket, listLocalTickets, updateLocalTicket} from '../../database/localTickets';
 import type {CoreServices} from '../CoreServices';
 import {createObservable, type ReadonlyObservable} from '../observableValue';
 import {enqueueTicket} from '../tickets/ticketUploads';
@@ -8,8 +8,10 @@ import {composeTicket} from './paper/composeTicket';
 import type {PrinterService} from './printerService';
 import {PrinterError, type PrinterFault} from './printerStatus';
 
-/** By ticket ID: the job in progress, or why the last one failed. */
-export type TicketJobs = Record<string, 'printing' | PrinterFault>;
+type JobState = 'printing' | 'printed' | PrinterFault;
+
+/** By ticket ID, the state of its latest job since the app started. */
+export type TicketJobs = Record<string, JobState | undefined>;
 
 /** Prints tickets and passes on the default printer. */
 export interface PrintService {
@@ -19,19 +21,20 @@ export interface PrintService {
    * a ticket that is already printing does nothing.
    */
   printTicket(ticketId: string): Promise<PrinterFault | null>;
+  /** The open shift's tickets that are neither printed nor voided, newest first. */
+  listUnprintedTickets(): Promise<Ticket[]>;
   /** Rejects with a PrinterError, whose code is translated under `errors`. */
   printPass(pass: PrintablePass): Promise<void>;
 }
 
 export function createPrintService(
-  {database, syncService}: CoreServices,
+  {database, shiftStore, syncService}: CoreServices,
   printerService: PrinterService,
 ): PrintService {
   const ticketJobs = createObservable<TicketJobs>({});
 
-  function setTicketJob(ticketId: string, job: TicketJobs[string] | null): void {
-    const otherJobs = omit(ticketJobs.getValue(), ticketId);
-    ticketJobs.setValue(job ? {...otherJobs, [ticketId]: job} : otherJobs);
+  function setJobState(ticketId: string, jobState: JobState | undefined): void {
+    ticketJobs.setValue({...ticketJobs.getValue(), [ticketId]: jobState});
   }
 
   async function printCopy(ticketId: string): Promise<void> {
@@ -49,19 +52,24 @@ export function createPrintService(
       if (ticketJobs.getValue()[ticketId] === 'printing') {
         return null;
       }
-      let fault: PrinterFault | null = null;
-      setTicketJob(ticketId, 'printing');
+      setJobState(ticketId, 'printing');
       try {
         await printCopy(ticketId);
+        setJobState(ticketId, 'printed');
+        return null;
       } catch (error) {
-        if (!(error instanceof PrinterError)) {
-          throw error;
+        if (error instanceof PrinterError) {
+          setJobState(ticketId, error.fault);
+          return error.fault;
         }
-        fault = error.fault;
-      } finally {
-        setTicketJob(ticketId, fault);
+        setJobState(ticketId, undefined);
+        throw error;
       }
-      return fault;
+    },
+    async listUnprintedTickets() {
+      const filter = {shiftId: shiftStore.requireOpenShift().id, isUnprinted: true};
+      const tickets = await listLocalTickets(database, filter, Number.MAX_SAFE_INTEGER);
+      return tickets.filter(ticket => ticket.status === 'issued');
     },
     printPass: pass => printerService.printPaper(language => composePass(pass, language)),
   };

@@ -1,14 +1,17 @@
-import type {ReactElement} from 'react';
+import type {Ticket} from '@curbmark/domain/ticket';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {SlideToConfirm} from '../../../components/SlideToConfirm';
 import {useServices} from '../../../context/ServicesContext';
 import {useToast} from '../../../context/ToastContext';
 import {useAppSelector} from '../../../hooks/useAppSelector';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
+import {UnprintedTicketsSheet} from './UnprintedTicketsSheet';
 
 export function EndShiftSlider(): ReactElement {
   const {t} = useTranslation();
-  const {shiftService} = useServices();
+  const {printService, shiftService} = useServices();
+  const [unprintedTickets, setUnprintedTickets] = useState<Ticket[]>([]);
   const showToast = useToast();
   const uploadBlocker = useAppSelector(state => state.sync.status.uploadBlocker);
 
@@ -21,11 +24,29 @@ export function EndShiftSlider(): ReactElement {
     );
   });
 
+  const [requestEndShift] = useAsyncAction(async () => {
+    const tickets = await printService.listUnprintedTickets();
+    if (tickets.length > 0) {
+      setUnprintedTickets(tickets);
+    } else {
+      await endShift();
+    }
+  });
+
   return (
-    <SlideToConfirm
-      label={t('shift.slideToEnd')}
-      actionName={t('shift.endShift')}
-      onConfirm={endShift}
-    />
+    <>
+      <SlideToConfirm
+        label={t('shift.slideToEnd')}
+        actionName={t('shift.endShift')}
+        onConfirm={requestEndShift}
+      />
+      {unprintedTickets.length > 0 && (
+        <UnprintedTicketsSheet
+          tickets={unprintedTickets}
+          onEndShift={endShift}
+          onClose={() => setUnprintedTickets([])}
+        />
+      )}
+    </>
   );
 }

@@ -10,6 +10,7 @@ import {selectHasOpenShift} from '../../../redux/slices/shiftSlice';
 import {AdminGrid} from '../../Admin/components/AdminGrid';
 import {ChangeZoneRow} from './ChangeZoneRow';
 import {PasskeysRow} from './PasskeysRow';
+import {PrinterSetupRow} from './PrinterSetupRow';
 import {SignOutRow} from './SignOutRow';
 
 export function MoreMenu(): ReactElement {
@@ -29,6 +30,7 @@ export function MoreMenu(): ReactElement {
           subtitle={lastSyncText}
           onPress={() => navigation.navigate('SyncStatus')}
         />
+        <PrinterSetupRow />
         <PasskeysRow />
         <ListRow
           icon="cog"

@@ -7,6 +7,7 @@ import {useAppSelector} from '../../../hooks/useAppSelector';
 import {useLastSyncText} from '../../../hooks/useLastSyncText';
 import {useSession} from '../../../hooks/useSession';
 import {useGetOutboxCountsQuery} from '../../../redux/endpoints/syncEndpoints';
+import {PrinterStatusRow} from './PrinterStatusRow';
 
 export function DeviceCard(): ReactElement {
   const {t} = useTranslation();
@@ -19,6 +20,7 @@ export function DeviceCard(): ReactElement {
   return (
     <RowGroup>
       <ListRow icon="cellphone" title={t('common.device', {deviceId})} subtitle={lastSyncText} />
+      <PrinterStatusRow />
       {pendingCount > 0 && (
         <ListRow
           icon="cloud-upload"

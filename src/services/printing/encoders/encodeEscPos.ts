@@ -18,6 +18,8 @@ const LINE_FEED = 0x0a;
 const SELECT_WINDOWS_1252 = [0x1b, 0x74, 16];
 /** GS FF */
 const FEED_TO_BLACK_MARK = [0x1d, 0x0c];
+/** GS V 1; a printer without a cutter ignores it. */
+const PARTIAL_CUT = [0x1d, 0x56, 1];
 /** Moves the last line past the tear bar. */
 const TEAR_OFF_LINE_COUNT = 4;
 const RGBA_BYTE_COUNT = 4;
@@ -89,7 +91,7 @@ export function encodeEscPos(lines: PaperLine[], format: PrintFormat): Uint8Arra
   if (format.paperType === 'blackMark') {
     encoder.raw(FEED_TO_BLACK_MARK);
   } else {
-    encoder.newline(TEAR_OFF_LINE_COUNT).cut('partial');
+    encoder.newline(TEAR_OFF_LINE_COUNT).raw(PARTIAL_CUT);
   }
   return encoder.encode();
 }
