@@ -1,8 +1,11 @@
 import {createApiKeyClient, createUserClient} from '../../dev/backend/clients';
 import {OFFICER} from '../../dev/seed/testLogins';
 import {DOWNTOWN} from '../../dev/seed/town';
+import {createNetworkError} from '../../dev/standIns/network';
+import {createManualClock} from './manualClock';
 import {buildFeedSession} from './sessionBuilders';
 import {startTestBackend} from './testBackend';
+import {createTestServices} from './testServices';
 
 /** A new feed. `postSessions` sends one batch, with each argument as overrides of a valid row. */
 export async function createFeed(backend) {
@@ -36,4 +39,27 @@ export async function setStaleAfterMin(backend, feed, staleAfterMin) {
     .set({staleAfterMin})
     .where('id', '=', feed.id)
     .execute();
+}
+
+/**
+ * Like `createTestServices`, with a feed whose `sessions` the phone has downloaded. The clock stays
+ * at 1:30 PM until a test advances it, and requests have no timeout, so a slow machine gets the
+ * same results.
+ */
+export async function createFeedServices({sessions = [], ...options} = {}) {
+  const backend = await startTestBackend({clock: createManualClock()});
+  const feed = await createFeed(backend);
+  await feed.postSessions(...sessions);
+  const services = await createTestServices({...options, backend});
+  services.device.network.setInterceptor((request, sendRequest) => sendRequest({...request, timeout: 0}));
+  return {...services, feed};
+}
+
+export function failRequests({network}) {
+  network.setInterceptor(request => Promise.reject(createNetworkError(request)));
+}
+
+/** Leaves every further request without an answer. */
+export function suspendRequests({network}) {
+  network.setInterceptor(() => new Promise(() => {}));
 }

@@ -34,7 +34,9 @@ export function usePlateSnapshot(query: PlateQuery, now: Date): PlateSnapshotQue
   const local = useGetLocalPlateRecordsQuery(query);
   const server = useGetServerPlateRecordsQuery(query);
   const refetchServerRecords = server.refetch;
+  const {sessions, permits, scofflawEntry} = local.currentData ?? {};
 
+  // A download that changes the vehicle's records restarts the interval with a new confirmation.
   useEffect(() => {
     let cancelTimer: (() => void) | undefined;
     function confirmRecords(): void {
@@ -45,7 +47,7 @@ export function usePlateSnapshot(query: PlateQuery, now: Date): PlateSnapshotQue
       confirmRecords();
     }
     return () => cancelTimer?.();
-  }, [clock, refetchServerRecords, shouldConfirm]);
+  }, [clock, refetchServerRecords, shouldConfirm, sessions, permits, scofflawEntry]);
 
   useForegroundEffect(() => {
     if (shouldConfirm) {
