@@ -1,7 +1,7 @@
 import type {PassVerdict, ScanResult} from '@curbmark/domain/passScan';
-import type {Generated, SelectQueryBuilder} from 'kysely';
+import {sql, type Generated} from 'kysely';
 import {parseJson, serializeJson, type Json} from './json';
-import type {Database, Tables} from './schema';
+import type {Database} from './schema';
 
 /** A scan on this phone, with the verdict that it showed. */
 export interface LocalScan {
@@ -22,6 +22,12 @@ export interface LocalScanTable extends Omit<LocalScan, 'verdict'> {
 }
 
 export type LocalAdmission = Pick<LocalScan, 'eventId' | 'code' | 'usedAt' | 'version'>;
+
+interface LocalScanCount {
+  result: ScanResult;
+  totalCount: number;
+  todayCount: number;
+}
 
 export async function insertLocalScan(database: Database, scan: LocalScan): Promise<void> {
   await database
@@ -67,14 +73,23 @@ export async function listRecentScans(
   return rows.map(row => ({...row, verdict: parseJson(row.verdict)}));
 }
 
-/** Selects the event's scans that rows downloaded up to `downloadedVersion` do not include. */
-export function selectScansAfter(
+/** Counts the event's scans that rows downloaded up to `downloadedVersion` do not include. */
+export async function countScansAfter(
   database: Database,
   eventId: string,
   downloadedVersion: number,
-): SelectQueryBuilder<Tables, 'localScans', object> {
-  return database
-    .selectFrom('localScans')
-    .where('eventId', '=', eventId)
-    .where(eb => eb('version', 'is', null).or('version', '>', downloadedVersion));
+  dayStart: string,
+): Promise<LocalScanCount[]> {
+  // Each half of the union reads one range of the index; an `or` would read all the event's rows.
+  const {rows} = await sql<LocalScanCount>`
+    select result, count(*) as totalCount, sum(usedAt >= ${dayStart}) as todayCount
+    from (
+      select result, usedAt from localScans where eventId = ${eventId} and version is null
+      union all
+      select result, usedAt from localScans
+      where eventId = ${eventId} and version > ${downloadedVersion}
+    )
+    group by result
+  `.execute(database);
+  return rows;
 }

@@ -1,7 +1,6 @@
 import type {Event, Pass} from '@curbmark/domain/event';
 import {sql} from 'kysely';
 import {parseJson} from './json';
-import {selectScansAfter} from './localScans';
 import type {Database} from './schema';
 
 // These expressions repeat those of the indexes on `passes`, or SQLite would not use them.
@@ -24,26 +23,13 @@ export async function findPasses(
   return rows.map(({pass, event}) => ({...parseJson(pass), event: parseJson(event)}));
 }
 
-/** Counts the passes that are not revoked, not used and not admitted here since the download. */
-export async function countRemainingPasses(
-  database: Database,
-  eventId: string,
-  downloadedVersion: number,
-): Promise<number> {
+/** Counts the event's downloaded passes that are neither used nor revoked. */
+export async function countRemainingPasses(database: Database, eventId: string): Promise<number> {
   const {passCount} = await database
     .selectFrom('passes')
     .select(eb => eb.fn.countAll<number>().as('passCount'))
     .where(PASS_EVENT_ID, '=', eventId)
     .where(IS_REMAINING)
     .executeTakeFirstOrThrow();
-  const {admitCount} = await selectScansAfter(database, eventId, downloadedVersion)
-    .select(eb => eb.fn.countAll<number>().as('admitCount'))
-    .where('result', '=', 'admit')
-    .where(
-      // The unary plus drops the column's text affinity, which would rule out the index.
-      sql<boolean>`exists (select 1 from passes indexed by passes_code
-        where ${PASS_CODE} = +localScans.code and ${PASS_EVENT_ID} = ${eventId} and ${IS_REMAINING})`,
-    )
-    .executeTakeFirstOrThrow();
-  return passCount - admitCount;
+  return passCount;
 }

@@ -16,8 +16,6 @@ export const runScenario: Scenario = async (session, captureState) => {
   await app.waitForText('Downloading the pass list');
   await captureState(app, 'downloading');
   await page.unrouteAll();
-  // Playwright's clock can then pause the timer that clears Admit.
-  await page.clock.install();
   await page.reload();
   await app.waitForText('No events yet');
   await captureState(app, 'no-events');
@@ -38,12 +36,16 @@ export const runScenario: Scenario = async (session, captureState) => {
   await removePass(app);
   await app.pressControl('Scan next');
 
-  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 5000));
+  // Admit would clear before its four variants are captured.
+  await page.evaluate(() => {
+    const {clock} = window.previewDevice;
+    const {startTimer} = clock;
+    clock.startTimer = (callback, delayMs) => startTimer(callback, 100 * delayMs);
+  });
   await page.keyboard.type('CODE1\n');
   await app.waitForText('Admit');
   await captureState(app, 'admit');
-  await page.clock.resume();
-  await app.findElement('Scan next').waitFor({state: 'hidden'});
+  await app.pressControl('Scan next');
   await captureState(app, 'scanning');
 
   await app.pressControl('Winter Concert');

@@ -2,6 +2,7 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../components/EmptyState';
 import {HomeHeader} from '../../components/HomeHeader';
+import {ListSkeleton} from '../../components/ListSkeleton';
 import {QueryView} from '../../components/QueryView';
 import {Screen} from '../../components/Screen';
 import {useAppSelector} from '../../hooks/useAppSelector';
@@ -22,12 +23,13 @@ export function EntryScreen(): ReactElement {
   const isDownloaded = useAppSelector(state => selectCachedAt(state) !== null);
   const [isChoosingEvent, setIsChoosingEvent] = useState(false);
   const event = query.data?.selectedEvent;
+  const hasEvents = Object.values(query.data?.events ?? {}).flat().length > 0;
 
-  function renderContent(selection: EventSelection): ReactElement | null {
+  function renderContent(selection: EventSelection): ReactElement {
     if (event) {
       return <Gate key={event.id} event={event} isPaused={isChoosingEvent} />;
     }
-    if (Object.values(selection.events).some(events => events.length > 0)) {
+    if (hasEvents) {
       return <EventOptions selection={selection} />;
     }
     return isDownloaded ? (
@@ -36,7 +38,7 @@ export function EntryScreen(): ReactElement {
         title={t('entry.noEventsTitle')}
         message={t('entry.noEventsMessage')}
       />
-    ) : null;
+    ) : <ListSkeleton />;
   }
 
   return (
@@ -52,7 +54,7 @@ export function EntryScreen(): ReactElement {
           <HomeHeader title={t('entry.title')} subtitle={t('entry.chooseEvent')} />
         )
       }>
-      {(!isDownloaded || event === null) && <PassListBanner />}
+      {(!isDownloaded || (hasEvents && !event)) && <PassListBanner />}
       <QueryView query={query}>{renderContent}</QueryView>
       {isChoosingEvent && query.data && (
         <EventSheet selection={query.data} onClose={() => setIsChoosingEvent(false)} />

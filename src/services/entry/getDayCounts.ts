@@ -1,8 +1,9 @@
 import type {ScanCounts} from '@curbmark/domain/event';
 import type {ScanResult} from '@curbmark/domain/passScan';
 import {getLocalDate, getStartOfDate} from '@curbmark/domain/time';
+import keyBy from 'lodash/keyBy';
 import sumBy from 'lodash/sumBy';
-import {selectScansAfter} from '../../database/localScans';
+import {countScansAfter} from '../../database/localScans';
 import {countRemainingPasses} from '../../database/passes';
 import {findReferenceRecords} from '../../database/referenceTables';
 import type {Database} from '../../database/schema';
@@ -21,24 +22,22 @@ export async function getDayCounts(
   const today = getLocalDate(now, timeZone);
   const gateCounts = await findReferenceRecords(transaction, 'gateCounts', 'eventId', [eventId]);
   const downloadedVersion = Math.max(0, ...gateCounts.map(({version}) => version));
-  const localCounts = await selectScansAfter(transaction, eventId, downloadedVersion)
-    .select(eb => ['result', eb.fn.countAll<number>().as('scanCount')])
-    .where('usedAt', '>=', getStartOfDate(today, timeZone))
-    .groupBy('result')
-    .execute();
+  const dayStart = getStartOfDate(today, timeZone);
+  const localCounts = keyBy(await countScansAfter(transaction, eventId, downloadedVersion, dayStart), 'result');
+  const remainingCount = await countRemainingPasses(transaction, eventId);
 
   function countScans(result: ScanResult): number {
     const downloadedCount = sumBy(
       gateCounts.filter(({date}) => date === today),
       `${result}Count`,
     );
-    return downloadedCount + (localCounts.find(row => row.result === result)?.scanCount ?? 0);
+    return downloadedCount + (localCounts[result]?.todayCount ?? 0);
   }
 
   return {
     admitCount: countScans('admit'),
     alreadyUsedCount: countScans('alreadyUsed'),
     invalidCount: countScans('invalid'),
-    remainingCount: await countRemainingPasses(transaction, eventId, downloadedVersion),
+    remainingCount: Math.max(0, remainingCount - (localCounts.admit?.totalCount ?? 0)),
   };
 }
