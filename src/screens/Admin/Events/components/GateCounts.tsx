@@ -1,0 +1,40 @@
+import type {EventSummary} from '@curbmark/domain/event';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {AppText} from '../../../../components/AppText';
+import {ListRow} from '../../../../components/ListRow';
+import {RowGroup} from '../../../../components/RowGroup';
+import {useFormatter} from '../../../../context/LocaleContext';
+
+export function GateCounts({gates}: Pick<EventSummary, 'gates'>): ReactElement {
+  const {t} = useTranslation();
+  const {formatCount} = useFormatter();
+  return (
+    <RowGroup title={t('events.gates.title')}>
+      {gates.map(({deviceId, admitCount, ...refusalCounts}) => (
+        <ListRow
+          key={deviceId}
+          icon="cellphone"
+          title={t('common.device', {deviceId})}
+          subtitle={t('events.gates.refusals', refusalCounts)}
+          trailing={
+            <>
+              <AppText variant="title">{formatCount(admitCount)}</AppText>
+              <AppText variant="small" color="textMuted">
+                {t('entry.counts.admit')}
+              </AppText>
+            </>
+          }
+        />
+      ))}
+      {gates.length === 0 && (
+        <ListRow
+          icon="qrcode-scan"
+          tone="neutral"
+          title={t('entry.noScansTitle')}
+          subtitle={t('events.gates.emptyMessage')}
+        />
+      )}
+    </RowGroup>
+  );
+}

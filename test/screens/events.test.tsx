@@ -1,0 +1,156 @@
+import {screen} from '@testing-library/react-native';
+import {USED_CODE} from '../../dev/seed/samplePasses';
+import {seedGateActivity} from '../../dev/seed/seedEvents';
+import {SUPERVISOR} from '../../dev/seed/testLogins';
+import {startEntryBackend} from '../support/entry';
+import {renderApp} from '../support/renderApp';
+import {fillField, openTab, pressButton} from '../support/screenActions';
+
+let backend;
+let device;
+
+beforeEach(async () => {
+  backend = await startEntryBackend();
+  ({device} = await renderApp({backend, officer: SUPERVISOR}));
+  await openTab('More');
+  await pressButton('Events');
+});
+
+async function openPasses(eventName = /Winter Concert/) {
+  await pressButton(eventName);
+  await pressButton(/^Passes/);
+}
+
+async function openPass(code) {
+  await openPasses();
+  await pressButton(new RegExp(code));
+}
+
+describe('an event', () => {
+  it("is created with times in the operator's time zone", async () => {
+    device.datePicker.pickTime = async () => '19:30';
+    await pressButton('Add event');
+    await fillField('Name', 'Night Market');
+    await pressButton('Start time');
+    await screen.findByText('7:30 PM');
+
+    await pressButton('Save');
+
+    expect(await screen.findByText('Today, 7:30 PM to 11:00 PM')).toBeOnTheScreen();
+    const {data} = await backend.supervisor.get('/reference/events?search=Night');
+    expect(data.records).toMatchObject([{startsAt: '2027-01-09T03:30:00.000Z'}]);
+  });
+
+  it('cannot end before it starts', async () => {
+    device.datePicker.pickTime = async () => '09:00';
+    await pressButton('Add event');
+    await fillField('Name', 'Night Market');
+    await pressButton('End time');
+    await screen.findByText('9:00 AM');
+
+    await pressButton('Save');
+
+    expect(await screen.findByText('The end cannot be before the start.')).toBeOnTheScreen();
+  });
+
+  it('shows its new name after an edit', async () => {
+    await pressButton(/Winter Concert/);
+    await pressButton('Edit event');
+    await fillField('Name', 'Midwinter Concert');
+
+    await pressButton('Save');
+
+    expect(await screen.findByRole('heading', {name: 'Midwinter Concert'})).toBeOnTheScreen();
+  });
+
+  it('is deleted with its passes', async () => {
+    await pressButton(/Winter Concert/);
+
+    await pressButton('Delete');
+    await pressButton('Delete for everyone');
+
+    await screen.findByText('Deleted.');
+    expect(await backend.getPass('CODE1')).toBeUndefined();
+  });
+
+  it('shows its counts per gate', async () => {
+    await seedGateActivity(backend);
+
+    await pressButton(/Winter Concert/);
+
+    expect(await screen.findByText('Already used: 1 · Invalid: 1')).toBeOnTheScreen();
+  });
+
+  it('shows both devices and times of a conflict', async () => {
+    await seedGateActivity(backend);
+    await pressButton(/Winter Concert/);
+
+    await pressButton(/^Conflicts/);
+
+    expect(
+      await screen.findByText('First used 1:02 PM on M3XD Admitted 1:03 PM on T8WB'),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('a pass', () => {
+  it('is generated in a batch', async () => {
+    await openPasses(/Spring Fair/);
+    await pressButton('Add passes');
+    await pressButton(/Generate passes/);
+    await fillField('Number of passes', '3');
+    await fillField('Prefix', 'VIP-');
+
+    await pressButton('Save');
+
+    expect(await screen.findAllByText(/^VIP-\w{12}$/)).toHaveLength(3);
+  });
+
+  it('is refused when the event already has its code', async () => {
+    await openPasses();
+    await pressButton('Add passes');
+    await pressButton(/Type a code/);
+    await fillField('Pass code', 'CODE1');
+
+    await pressButton('Save');
+
+    expect(await screen.findByText('That code is already in use.')).toBeOnTheScreen();
+  });
+
+  it('is shown as a QR code', async () => {
+    await openPass('CODE1');
+
+    expect(await screen.findByRole('img', {name: /CODE1/})).toBeOnTheScreen();
+  });
+
+  it('is revoked in its form', async () => {
+    await openPass('CODE1');
+    await pressButton('Edit');
+    await pressButton(/Gates refuse/);
+
+    await pressButton('Save');
+
+    await screen.findByText('Saved.');
+    expect((await backend.getPass('CODE1')).revokedAt).toBe('2027-01-08T21:30:00.000Z');
+  });
+
+  it('becomes unused when its admission is undone', async () => {
+    await seedGateActivity(backend);
+    await openPass(USED_CODE);
+
+    await pressButton('Undo admission');
+    await pressButton('Make unused');
+
+    expect(await screen.findByText('Unused')).toBeOnTheScreen();
+  });
+
+  it('is deleted', async () => {
+    await openPass('CODE1');
+
+    await pressButton('Delete');
+    await pressButton('Delete for everyone');
+
+    await screen.findByText('Deleted.');
+    expect(await backend.getPass('CODE1')).toBeUndefined();
+  });
+});
