@@ -122,7 +122,7 @@ const fileLayoutSchema = z.object({
   headerRowNumber: z.int(),
   columns: z.array(z.object({header: z.string(), sampleValues: z.array(z.string())})),
   columnMapping: columnMappingSchema,
-  /** Totals and repeated headers below the header. */
+  /** Totals, notes and repeated headers below the header. */
   skippedRowCount: z.int(),
 });
 export type FileLayout = z.infer<typeof fileLayoutSchema>;

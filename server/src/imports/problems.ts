@@ -37,7 +37,7 @@ const MESSAGES: Record<ImportErrorCode, (params: Params) => string> = {
   invalidDate: ({value}) => `"${value}" is not a date in 1970 or later`,
   invalidPlate: ({value}) => `"${value}" is not a plate of 2 to 8 letters or digits`,
   invalidState: ({value}) => `"${value}" is not the code or name of a state or province`,
-  invalidText: () => 'The cell contains a NUL character or an unpaired surrogate',
+  invalidText: () => 'The cell contains a line break, a control character or an unpaired surrogate',
   missingColumn: ({field}) =>
     `No column was recognized for ${field}. Add the column, or name it in columnMapping`,
   mixedDateOrders: ({value, otherValue}) =>

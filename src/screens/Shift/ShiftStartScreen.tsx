@@ -11,18 +11,21 @@ import {useServices} from '../../context/ServicesContext';
 import {useAppSelector} from '../../hooks/useAppSelector';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useFreshReferenceData} from '../../hooks/useFreshReferenceData';
+import {useSession} from '../../hooks/useSession';
 import {useListZonesQuery} from '../../redux/endpoints/referenceEndpoints';
 import {selectCachedAt, selectSettings} from '../../redux/slices/syncSlice';
 import {DeviceCard} from './components/DeviceCard';
 import {DownloadBanner} from './components/DownloadBanner';
 import {GreetingHeader} from './components/GreetingHeader';
 import {SetupBanner} from './components/SetupBanner';
+import {SupervisorSection} from './components/SupervisorSection';
 
 const SYNC_MODE_ICONS = {live: 'access-point', returnToBase: 'home-import-outline'} as const;
 
 export function ShiftStartScreen(): ReactElement {
   const {t} = useTranslation();
   const {shiftService} = useServices();
+  const isSupervisor = useSession().officer.role === 'supervisor';
   const hasData = useAppSelector(state => selectCachedAt(state) !== null);
   const settings = useAppSelector(selectSettings);
   const previousShift = useAppSelector(state => state.shift.latestShift);
@@ -48,7 +51,8 @@ export function ShiftStartScreen(): ReactElement {
         },
       ]}>
       <DownloadBanner />
-      {hasData && !isFetching && !isSetUp && <SetupBanner />}
+      {isSupervisor && <SupervisorSection />}
+      {!isSupervisor && hasData && !isFetching && !isSetUp && <SetupBanner />}
       <DeviceCard />
       {zone && <ZoneField zones={zones} zone={zone} onChange={({id}) => setZoneId(id)} />}
       <Field label={t('shift.syncMode')}>

@@ -1,4 +1,5 @@
 import type {ImportResource} from '@curbmark/domain/imports';
+import dropRightWhile from 'lodash/dropRightWhile';
 import isEqual from 'lodash/isEqual';
 import maxBy from 'lodash/maxBy';
 import truncate from 'lodash/truncate';
@@ -10,6 +11,7 @@ import {findHeaderField} from './headerPatterns';
 const SAMPLE_ROW_COUNT = 50;
 const MAX_COLUMN_COUNT = 500;
 const MAX_HEADER_LENGTH = 100;
+const MIN_SENTENCE_WORD_COUNT = 3;
 const TOTAL_LABEL = /^(grand |sub-?)?total(s|es)?($|[\s:])/i;
 
 export interface Column {
@@ -91,29 +93,34 @@ function listColumns(headerRow: FileRow | undefined, rows: FileRow[]): Column[] 
   });
 }
 
-/** A row that fills as many cells as the first one is data, even for the plate TOTAL. */
-function isTotalRow(row: FileRow, firstRow: FileRow): boolean {
-  const texts = listFilledTexts(row);
-  return (
-    TOTAL_LABEL.test(texts[0] ?? '') &&
-    (texts.length < listFilledTexts(firstRow).length ||
-      texts.slice(1).every(text => !/\p{L}/u.test(text)))
-  );
+/** Only figures follow the label, so a row for the plate TOTAL is data. */
+function isTotalRow(row: FileRow): boolean {
+  const [label = '', ...otherTexts] = listFilledTexts(row);
+  return TOTAL_LABEL.test(label) && otherTexts.every(text => /\d/.test(text));
+}
+
+function isSentence(row: FileRow): boolean {
+  const [text = '', ...otherTexts] = listFilledTexts(row);
+  return otherTexts.length === 0 && text.split(' ').length >= MIN_SENTENCE_WORD_COUNT;
+}
+
+/** Drops the notes that an empty row separates from the table, and a closing total. */
+function dropFooter(rows: FileRow[]): FileRow[] {
+  const endIndex = rows.findLastIndex(row => !isSentence(row)) + 1;
+  const [lastRow, firstNote] = [rows[endIndex - 1], rows[endIndex]];
+  const hasNotes = lastRow && firstNote && firstNote.rowNumber > lastRow.rowNumber + 1;
+  return dropRightWhile(hasNotes ? rows.slice(0, endIndex) : rows, isTotalRow);
 }
 
 function isRepeatedHeader(row: FileRow, headerRow: FileRow | undefined): boolean {
   return headerRow?.cells.every((cell, index) => cell === (row.cells[index] ?? '')) ?? false;
 }
 
-/** Separates the header and the data from titles, repeated headers and a closing total. */
+/** Separates the header and the data from titles, repeated headers and the footer. */
 export function findTable(fileRows: FileRow[], request: ImportRequest): Table {
   const headerRow = findHeaderRow(fileRows, request);
   const bodyRows = fileRows.filter(row => row.rowNumber > (headerRow?.rowNumber ?? 0));
-  const rows = bodyRows.filter(row => !isRepeatedHeader(row, headerRow));
-  const [firstRow, lastRow] = [rows[0], rows.at(-1)];
-  if (firstRow && lastRow && isTotalRow(lastRow, firstRow)) {
-    rows.pop();
-  }
+  const rows = dropFooter(bodyRows.filter(row => !isRepeatedHeader(row, headerRow)));
   return {
     headerRow,
     columns: listColumns(headerRow, rows),

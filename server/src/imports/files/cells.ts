@@ -31,9 +31,9 @@ export function normalizeName(name: string): string {
     .replace(/[^\p{L}\p{N}]/gu, '');
 }
 
-/** Numbers the rows of `grid` from 1 and drops the empty ones. */
+/** Numbers the rows of `grid` from 1 and drops those without a letter or a digit, such as "----". */
 export function createFileRows(grid: Cell[][]): FileRow[] {
   return grid
     .map((cells, index) => ({rowNumber: index + 1, cells}))
-    .filter(({cells}) => cells.some(cell => cell !== ''));
+    .filter(({cells}) => cells.some(cell => /[\p{L}\p{N}]/u.test(getCellText(cell))));
 }

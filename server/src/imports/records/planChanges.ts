@@ -12,9 +12,9 @@ export interface Change {
 }
 
 function planUpdate(storedRecord: StoredRecord, row: ImportRow): Change {
-  // A revoked pass keeps the time of its first revocation.
-  const {revokedAt} = storedRecord;
-  const record = {...storedRecord, ...row, ...(revokedAt && {revokedAt})};
+  // A code keeps its letter case, and a revoked pass the time of its first revocation.
+  const {code, revokedAt} = storedRecord;
+  const record = {...storedRecord, ...row, ...(code && {code}), ...(revokedAt && {revokedAt})};
   return {action: isEqual(record, storedRecord) ? 'none' : 'update', record};
 }
 

@@ -27,6 +27,8 @@ export interface RowResult {
 const FORMULA_ERROR = /^#(N\/A|[A-Z/0]+[!?])$/;
 const EMPTY_TEXT = /^(|[-–—]+|n\/a)$/i;
 
+const NUMBER_FIELDS: ImportField[] = ['fineAmount', 'amountDue', 'unpaidCount'];
+
 const SCHEMA_ERROR_CODES: Partial<Record<ImportField, ImportErrorCode>> = {
   plate: 'invalidPlate',
   fineAmount: 'invalidAmount',
@@ -39,7 +41,7 @@ const SCHEMA_ERROR_CODES: Partial<Record<ImportField, ImportErrorCode>> = {
 function createCellReader(
   field: ImportField,
   job: ImportJob,
-  listCells: (field: ImportField) => Cell[],
+  listCells: (fields: ImportField[]) => Cell[],
 ): CellReader {
   switch (field) {
     case 'code':
@@ -55,13 +57,13 @@ function createCellReader(
     case 'bootEligible':
       return readBoolean;
     case 'unpaidCount':
-      return createNumberReader(listCells(field));
+      return createNumberReader(listCells(NUMBER_FIELDS));
     case 'fineAmount':
     case 'amountDue':
-      return createAmountReader(listCells(field));
+      return createAmountReader(listCells(NUMBER_FIELDS));
     case 'validFrom':
     case 'validTo':
-      return createDateReader([...listCells('validFrom'), ...listCells('validTo')], job);
+      return createDateReader(listCells(['validFrom', 'validTo']), job);
     case 'zoneIds':
       return createZoneReader(job.zones);
     case 'status': {
@@ -109,9 +111,9 @@ export function createRowReader(
     ...('state' in schema.shape && job.defaultState && {state: job.defaultState}),
   };
 
-  function listCells(field: ImportField): Cell[] {
-    const column = columnsByField.get(field);
-    return column ? fileRows.map(({cells}) => cells[column.index] ?? '') : [];
+  function listCells(fields: ImportField[]): Cell[] {
+    const columns = fields.flatMap(field => columnsByField.get(field) ?? []);
+    return columns.flatMap(({index}) => fileRows.map(({cells}) => cells[index] ?? ''));
   }
 
   const readers = [...columnsByField].map(([field, {index}]) => ({

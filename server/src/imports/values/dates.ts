@@ -15,7 +15,9 @@ const TIME_SUFFIX = /(t|,? )\d{1,2}:\d\d[\d:.]* ?([ap]\.? ?m\.?)? ?(z|utc|[+-]\d
 
 const MONTH_NAMES = ['en', 'es'].flatMap(locale => {
   const {format} = new Intl.DateTimeFormat(locale, {month: 'long'});
-  return Array.from({length: 12}, (_value, monthIndex) => format(new Date(2000, monthIndex)));
+  return Array.from({length: 12}, (_value, monthIndex) =>
+    format(new Date(2000, monthIndex)).toLowerCase(),
+  );
 });
 
 function parseMonth(text: string): number {

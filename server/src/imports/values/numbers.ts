@@ -15,6 +15,9 @@ const NUMBER_PATTERNS: Record<DecimalSeparator, RegExp> = {
 const CENT_TOLERANCE = 1e-6;
 
 function parseNumber(text: string, decimalSeparator: DecimalSeparator): number | undefined {
+  if (/^\d(\.\d+)?E[+-]\d+$/i.test(text)) {
+    return Number(text);
+  }
   const match = NUMBER_PATTERNS[decimalSeparator].exec(text.replace(CURRENCY_AFFIX, '').trim());
   return match ? Number(`${match[1]?.replace(/\D/g, '')}.${match[2] ?? ''}`) : undefined;
 }
@@ -27,7 +30,7 @@ export function isNumberText(text: string): boolean {
   return listPossibleSeparators(text).length > 0;
 }
 
-/** Returns the separator with which to read "1,035" and "1.035", if the column shows it. */
+/** Returns the separator with which to read "1,035" and "1.035", if the other numbers show it. */
 function findDecimalSeparator(cells: Cell[]): DecimalSeparator | undefined {
   const texts = [...new Set(cells.filter(cell => typeof cell === 'string'))];
   const provenSeparators = new Set(
@@ -38,14 +41,16 @@ function findDecimalSeparator(cells: Cell[]): DecimalSeparator | undefined {
   if (provenSeparators.size > 0) {
     return provenSeparators.size === 1 ? [...provenSeparators][0] : undefined;
   }
-  // No format writes three decimals after a dollar sign, or in a column that also has "35".
+  // No format writes three decimals after a dollar sign, or beside a plain "35".
   const hasCommaGrouping =
-    texts.some(text => /^\$|^\d+$/.test(text)) && !texts.some(text => text.includes('.'));
+    cells.some(cell => /^\$|^\d+$/.test(getCellText(cell))) &&
+    !texts.some(text => text.includes('.'));
   return hasCommaGrouping ? '.' : undefined;
 }
 
-export function createNumberReader(columnCells: Cell[]): (cell: Cell) => number | Problem {
-  const decimalSeparator = findDecimalSeparator(columnCells);
+/** `numberCells` are those of all number columns. */
+export function createNumberReader(numberCells: Cell[]): (cell: Cell) => number | Problem {
+  const decimalSeparator = findDecimalSeparator(numberCells);
   return cell => {
     if (typeof cell === 'object' && cell.kind === 'number') {
       return cell.value;
@@ -60,8 +65,8 @@ export function createNumberReader(columnCells: Cell[]): (cell: Cell) => number 
   };
 }
 
-export function createAmountReader(columnCells: Cell[]): (cell: Cell) => string | Problem {
-  const readNumber = createNumberReader(columnCells);
+export function createAmountReader(numberCells: Cell[]): (cell: Cell) => string | Problem {
+  const readNumber = createNumberReader(numberCells);
   return cell => {
     const value = readNumber(cell);
     if (value instanceof Problem) {

@@ -18,6 +18,10 @@ export function readText(cell: Cell): string {
 /** Reads a code as written, and refuses one that a spreadsheet has altered. */
 export function readCode(cell: Cell): string | Problem {
   const text = getCellText(cell);
+  // A line break or a tab means that one cell holds several codes.
+  if (/\p{Cc}/u.test(text)) {
+    return new Problem('invalidText');
+  }
   const isConverted =
     typeof cell === 'object' && (cell.kind === 'date' || cell.value >= FIRST_ROUNDED_NUMBER);
   return isConverted || SCIENTIFIC_NOTATION.test(text) ? new Problem('convertedCode') : text;

@@ -1,33 +1,34 @@
 import type {Zone} from '@curbmark/domain/reference';
+import deburr from 'lodash/deburr';
+import groupBy from 'lodash/groupBy';
 import memoize from 'lodash/memoize';
-import {getCellText, normalizeName, type Cell} from '../files/cells';
+import {getCellText, type Cell} from '../files/cells';
 import {Problem} from '../problems';
 
 export type ZoneName = Pick<Zone, 'id' | 'name'>;
 
 /** Tried in order, and only on text that is not a zone's name, since a name may contain one. */
 const LIST_SEPARATORS = [/[;|\n]/, /,/, /[/+&]| and | y /i];
-const ALL_ZONES = /^(all(zones)?|todas)$/;
+const ALL_ZONES = /^(all( zones)?|todas( las zonas)?)$/;
+
+/** Keeps punctuation, so that the list "1, 2" differs from the name "12". */
+function normalizeZoneName(name: string): string {
+  return deburr(name).toLowerCase().replace(/\s+/g, ' ').replace(/’/g, "'").replace(/[–—]/g, '-');
+}
 
 /** Reads a list of zone names as sorted zone IDs. */
 export function createZoneReader(zones: ZoneName[]): (cell: Cell) => string[] | Problem {
-  const findZones = memoize((text: string): ZoneName[] => {
-    const exactMatches = zones.filter(({id, name}) => name === text || id === text);
-    const normalizedText = normalizeName(text);
-    return exactMatches.length > 0
-      ? exactMatches
-      : zones.filter(({name}) => normalizeName(name) === normalizedText);
-  });
+  const zonesByName = new Map(Object.entries(groupBy(zones, ({name}) => normalizeZoneName(name))));
 
   function resolveNames(
     text: string,
     [separator, ...laterSeparators]: RegExp[],
   ): (string | Problem)[] {
-    const [zone, otherZone] = findZones(text);
+    const [zone, otherZone] = zonesByName.get(normalizeZoneName(text)) ?? [];
     if (zone) {
       return [otherZone ? new Problem('ambiguousZone', {value: text}) : zone.id];
     }
-    if (ALL_ZONES.test(normalizeName(text))) {
+    if (ALL_ZONES.test(normalizeZoneName(text))) {
       return zones.map(({id}) => id);
     }
     if (!separator) {

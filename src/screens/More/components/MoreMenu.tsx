@@ -8,6 +8,7 @@ import {useLastSyncText} from '../../../hooks/useLastSyncText';
 import {useSession} from '../../../hooks/useSession';
 import {selectHasOpenShift} from '../../../redux/slices/shiftSlice';
 import {AdminGrid} from '../../Admin/components/AdminGrid';
+import {SetupChecklist} from '../../Admin/Setup/SetupChecklist';
 import {ChangeZoneRow} from './ChangeZoneRow';
 import {PasskeysRow} from './PasskeysRow';
 import {PrinterSetupRow} from './PrinterSetupRow';
@@ -21,6 +22,7 @@ export function MoreMenu(): ReactElement {
   const lastSyncText = useLastSyncText('sync.lastSync');
   return (
     <>
+      {isSupervisor && hasOpenShift && <SetupChecklist />}
       {isSupervisor && <AdminGrid />}
       <RowGroup>
         {hasOpenShift && <ChangeZoneRow />}

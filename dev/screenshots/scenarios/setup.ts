@@ -1,0 +1,38 @@
+import {fillSettingsForm, fillViolationCodeForm, saveForm} from '../../browser/supervisorActions';
+import {SUPERVISOR} from '../../seed/testLogins';
+import {SETTINGS} from '../../seed/town';
+import type {Scenario} from '../captureVariants';
+
+export const runScenario: Scenario = async (session, captureState) => {
+  await session.backend.database.insertInto('officers').values(SUPERVISOR).execute();
+  const app = await session.openDevice();
+  await app.signIn(SUPERVISOR);
+  await app.waitForText('0 of 4 done');
+  await captureState(app, 'checklist');
+
+  await app.pressControl('Enter your settings');
+  await app.pressControl('Time zone');
+  await captureState(app, 'time-zones');
+  await app.pressControl('Close');
+  await fillSettingsForm(app);
+  await captureState(app, 'settings');
+  await app.fillField('Payment web address', SETTINGS.paymentUrlTemplate ?? '');
+  await app.fillField('Notice', SETTINGS.noticeText);
+  await app.findElement('Printed ticket').evaluate(element => element.scrollIntoView());
+  await captureState(app, 'settings-preview');
+  await app.fillField('Days to keep ended parking sessions', '0');
+  await app.pressControl('Save');
+  await captureState(app, 'settings-retention-error');
+  await app.fillField('Days to keep ended parking sessions', '30');
+  await saveForm(app);
+
+  await app.pressControl('Add a violation code');
+  await app.waitForText('No violation codes yet');
+  await captureState(app, 'violation-codes-empty');
+  await app.pressControl('Add code');
+  await fillViolationCodeForm(app);
+  await saveForm(app);
+  await app.pressControl('Back');
+  await app.waitForText('2 of 4 done');
+  await captureState(app, 'checklist-progress');
+};
