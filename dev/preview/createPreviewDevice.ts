@@ -1,6 +1,7 @@
 import {TextInput} from 'react-native';
 import {createStandIns, type StandIns} from '../standIns/createStandIns';
 import {createDocumentPickerStandIn} from '../standIns/documentPicker';
+import {createShareSheetStandIn} from '../standIns/shareSheet';
 import {browserDatePicker} from './browserDatePicker';
 import {createBrowserFileStore} from './browserFileStore';
 import {createBrowserPhotoPicker} from './browserPhotoPicker';
@@ -11,6 +12,7 @@ import {connectControlClient, type ControlClient} from './controlClient';
 import {createPreviewBarcodeCamera} from './createPreviewBarcodeCamera';
 import {playBrowserSound} from './playBrowserSound';
 import {selectFiles} from './selectFiles';
+import {shareInBrowser} from './shareInBrowser';
 
 export interface PreviewDevice extends StandIns {
   cameraScene: CameraScene;
@@ -38,6 +40,7 @@ export async function createPreviewDevice(deviceName: string): Promise<PreviewDe
     passkeys: browserPasskeys,
     photoPicker: createBrowserPhotoPicker(),
     scanFeedback: {...standIns.scanFeedback, playSound: playBrowserSound},
+    shareSheet: createShareSheetStandIn(standIns.network, shareInBrowser),
     SheetTextInput: TextInput,
   };
 }

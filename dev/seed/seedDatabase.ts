@@ -1,7 +1,10 @@
 import type {Backend} from '../backend/startBackend';
 import {seedChalkMarks} from './seedChalkMarks';
 import {seedEvents, seedGateActivity} from './seedEvents';
+import {seedReports} from './seedReports';
+import {seedReviewCases} from './seedReviewCases';
 import {seedSessions} from './seedSessions';
+import {seedTickets} from './seedTickets';
 import {seedVehicles} from './seedVehicles';
 import {TEST_LOGINS} from './testLogins';
 import {SETTINGS, VIOLATION_CODES, ZONES} from './town';
@@ -19,6 +22,9 @@ export async function seedDatabase(backend: Backend): Promise<void> {
   await seedOperator(backend);
   await seedVehicles(backend);
   await seedSessions(backend);
+  await seedTickets(backend);
+  await seedReviewCases(backend);
+  await seedReports(backend);
   await seedChalkMarks(backend);
   await seedEvents(backend);
   await seedGateActivity(backend);

@@ -15,6 +15,7 @@ import {createPermissionsStandIn, type PermissionsStandIn} from './permissions';
 import {createPhotoPickerStandIn} from './photoPicker';
 import {createPrinterStandIns, type PrinterHardware} from './printer/createPrinterStandIns';
 import {createScanFeedbackStandIn, type ScanFeedbackStandIn} from './scanFeedback';
+import {createShareSheetStandIn, type ShareSheetStandIn} from './shareSheet';
 
 /** Device capabilities, with the controls that tests and the dev panel use. */
 export interface StandIns extends DeviceCapabilities, BarcodeCameraStandIn {
@@ -26,6 +27,7 @@ export interface StandIns extends DeviceCapabilities, BarcodeCameraStandIn {
   permissions: PermissionsStandIn;
   printerHardware: PrinterHardware;
   scanFeedback: ScanFeedbackStandIn;
+  shareSheet: ShareSheetStandIn;
 }
 
 interface StandInOptions {
@@ -67,6 +69,7 @@ export function createStandIns({apiUrl, clock, sql}: StandInOptions): StandIns {
     permissions,
     photoPicker: createPhotoPickerStandIn(),
     scanFeedback: createScanFeedbackStandIn(),
+    shareSheet: createShareSheetStandIn(network),
     SheetTextInput: () => null,
     sql,
   };

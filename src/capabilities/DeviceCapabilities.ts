@@ -14,6 +14,7 @@ import type {Permissions} from './Permissions';
 import type {PhotoPicker} from './PhotoPicker';
 import type {BluetoothSerial, SunmiPrinter} from './Printing';
 import type {ScanFeedback} from './ScanFeedback';
+import type {ShareSheet} from './ShareSheet';
 import type {SqlExecutor} from './SqlExecutor';
 
 export interface Keychain {
@@ -63,6 +64,7 @@ export interface DeviceCapabilities {
   permissions: Permissions;
   photoPicker: PhotoPicker;
   scanFeedback: ScanFeedback;
+  shareSheet: ShareSheet;
   /** A text input that keeps its bottom sheet above the keyboard. */
   SheetTextInput: ComponentType<TextInputProps>;
   sql: SqlExecutor;

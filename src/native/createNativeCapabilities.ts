@@ -17,6 +17,7 @@ import {passkeys} from './passkeys';
 import {permissions} from './permissions';
 import {photoPicker} from './photoPicker';
 import {scanFeedback} from './scanFeedback';
+import {shareSheet} from './shareSheet';
 import {createSqlExecutor} from './sqlExecutor';
 import {sunmiPrinter} from './sunmiPrinter';
 
@@ -40,6 +41,7 @@ export function createNativeCapabilities(): DeviceCapabilities {
     permissions,
     photoPicker,
     scanFeedback,
+    shareSheet,
     SheetTextInput: BottomSheetTextInput,
     sql: createSqlExecutor(),
     sunmiPrinter,

@@ -1,9 +1,11 @@
+import type {ApiKey} from '@curbmark/domain/apiKey';
 import type {ImportResource} from '@curbmark/domain/imports';
 import type {Officer} from '@curbmark/domain/officer';
 import type {Vehicle} from '@curbmark/domain/plate';
 import type {Permit, ScofflawEntry, ViolationCode, Zone} from '@curbmark/domain/reference';
 import type {ReportDraft} from '@curbmark/domain/report';
-import type {TicketDraft} from '@curbmark/domain/ticket';
+import type {StoredTicket, TicketDraft} from '@curbmark/domain/ticket';
+import type {ListedReport} from '@curbmark/domain/ticketReview';
 import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
 import type {CompositeScreenProps, NavigatorScreenParams} from '@react-navigation/native';
 import {createStackNavigator, type StackScreenProps} from '@react-navigation/stack';
@@ -18,8 +20,11 @@ export type HomeTabParams = {
 };
 
 export type RootStackParams = {
+  ApiKeyForm: {apiKey?: ApiKey};
+  ApiKeySecret: {name: string; secret: string};
   Chalk: {vehicle: Vehicle};
   ChalkTimers: undefined;
+  Connect: undefined;
   Home: NavigatorScreenParams<HomeTabParams> | undefined;
   /** `eventId` is required for passes. */
   Import: {resource: ImportResource; eventId?: string};
@@ -29,6 +34,7 @@ export type RootStackParams = {
   OffShiftMenu: undefined;
   OperatorSettings: undefined;
   Passkeys: undefined;
+  PaymentForm: {ticket: StoredTicket};
   PermitForm: {permit?: Permit};
   Permits: undefined;
   PhotoViewer: {photoIds: string[]; initialIndex: number};
@@ -36,6 +42,9 @@ export type RootStackParams = {
   PrinterSetup: undefined;
   Report: {initialValues: Partial<ReportDraft> & Pick<ReportDraft, 'action'>};
   ReportDetail: {reportId: string};
+  ReportReview: {report: ListedReport};
+  ReportSearch: undefined;
+  Review: undefined;
   ScofflawForm: {entry?: ScofflawEntry};
   Scofflaws: undefined;
   Settings: undefined;
@@ -45,6 +54,9 @@ export type RootStackParams = {
   StaffForm: {officer?: Officer};
   SyncStatus: undefined;
   TicketDetail: {ticketId: string};
+  TicketReview: {ticketId: string};
+  TicketSearch: undefined;
+  TicketStatistics: undefined;
   ViolationCodeForm: {violationCode?: ViolationCode};
   ViolationCodes: undefined;
   ZoneForm: {zone?: Zone};

@@ -58,10 +58,11 @@ create table tickets (
 create index on tickets (number text_pattern_ops);
 create index on tickets (plate text_pattern_ops, state);
 create index on tickets (issued_at, id);
-create index on tickets (officer_id, issued_at);
+-- Columns after issued_at let a combination of filters skip rows without reading the table.
+create index on tickets (officer_id, issued_at, zone_id);
 create index on tickets (zone_id, issued_at);
 create index on tickets (issued_at) where review_flags <> '{}';
-create index on tickets (issued_at) where status = 'voided';
+create index on tickets (issued_at, officer_id, zone_id) where status = 'voided';
 create index on tickets (issued_at, due_date) where balance > 0;
 call enable_versioning('tickets');
 

@@ -25,6 +25,12 @@ export function AdminGrid(): ReactElement {
       </Row>
       <View style={styles.grid}>
         <AdminTile
+          icon="clipboard-check"
+          tone="warning"
+          label={t('review.title')}
+          onPress={() => navigation.navigate('Review')}
+        />
+        <AdminTile
           icon="gavel"
           label={t('admin.violationCodes.tile')}
           onPress={() => navigation.navigate('ViolationCodes')}
@@ -50,6 +56,12 @@ export function AdminGrid(): ReactElement {
           icon="account-group"
           label={t('staff.title')}
           onPress={() => navigation.navigate('Staff')}
+        />
+        <AdminTile
+          icon="connection"
+          tone="neutral"
+          label={t('connect.title')}
+          onPress={() => navigation.navigate('Connect')}
         />
       </View>
     </Card>
