@@ -3,8 +3,7 @@ import {createTextSchema, idSchema, instantSchema, makeOptional} from './fields'
 import {plateSchema} from './plate';
 import {stateSchema} from './states';
 
-/** A read below this confidence must be confirmed or edited by hand. */
-export const MIN_PLATE_CONFIDENCE = 0.7;
+const MIN_PLATE_CONFIDENCE = 0.7;
 
 /** What the camera read, beside the plate that the officer confirmed. */
 export const plateReadSchema = z.object({
@@ -20,3 +19,8 @@ export const plateReadSchema = z.object({
 export type PlateRead = z.infer<typeof plateReadSchema>;
 
 export type PlateCandidate = Pick<PlateRead, 'rawText' | 'confidence'>;
+
+/** Any other read must be confirmed or edited by hand. */
+export function isConfidentRead({confidence}: PlateCandidate): boolean {
+  return confidence >= MIN_PLATE_CONFIDENCE;
+}

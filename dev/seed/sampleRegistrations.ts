@@ -1,0 +1,27 @@
+import type {Barcode} from '../../src/capabilities/Camera';
+
+export const CALIFORNIA_REGISTRATION: Barcode = {
+  format: 'pdf-417',
+  value:
+    '@\n\x1e\rAAMVA6360140102RG00390062VH01010044' +
+    'RGRAM3RTB516\nRAG20270930\nRBDRIVERA\nRBEDANA\nRBI12 ORCHARD LN\r' +
+    'VHVAD4T1BF1FK5CU123456\nVAKTOYT\nVAO4D\nVBDSIL\r',
+};
+
+export const NEW_YORK_REGISTRATION: Barcode = {
+  format: 'pdf-417',
+  value:
+    '@\n\t\rAAMVA36001005VH00670058RG01250037ZV01620042ZR02040015ZZ02190013' +
+    'VH\nVAD1HGCM82633A004352\nVAKHOND\nVAL03\nVAQ006\nVAT003400 LB\r' +
+    'RG\nRAG20270404  \nRALPAS \nRAMABC1234 \r' +
+    'ZV\nZVA2003\nZVBHONDA\nZVC4DSD\nZVDG\nZVEBL   \r' +
+    'ZR\nZRA1\nZRBDOE\r' +
+    'ZZ\nZZZ199706\r',
+};
+
+export const VIN_LABEL: Barcode = {format: 'code-39', value: 'I1HGCM82633A004352'};
+
+export const DRIVER_LICENCE: Barcode = {
+  format: 'pdf-417',
+  value: '@\n\x1e\rANSI 636014090001DL00310033DLDAQD1234567\nDCSRIVERA\nDACDANA\r',
+};
