@@ -1,4 +1,5 @@
 import {TextInput} from 'react-native';
+import {createPlateReader} from '../../src/services/plateReading/createPlateReader';
 import {createStandIns, type StandIns} from '../standIns/createStandIns';
 import {createDocumentPickerStandIn} from '../standIns/documentPicker';
 import {createShareSheetStandIn} from '../standIns/shareSheet';
@@ -6,10 +7,12 @@ import {browserDatePicker} from './browserDatePicker';
 import {createBrowserFileStore} from './browserFileStore';
 import {createBrowserPhotoPicker} from './browserPhotoPicker';
 import {browserPasskeys} from './browserPasskeys';
+import {browserRuntime} from './browserRuntime';
 import {createBrowserKeychain, openBrowserDatabase} from './browserStorage';
 import {createCameraScene, type CameraScene} from './cameraScene';
 import {connectControlClient, type ControlClient} from './controlClient';
 import {createPreviewBarcodeCamera} from './createPreviewBarcodeCamera';
+import {createPreviewSnapshotCamera} from './createPreviewSnapshotCamera';
 import {playBrowserSound} from './playBrowserSound';
 import {selectFiles} from './selectFiles';
 import {shareInBrowser} from './shareInBrowser';
@@ -39,8 +42,10 @@ export async function createPreviewDevice(deviceName: string): Promise<PreviewDe
     keychain: createBrowserKeychain(deviceName),
     passkeys: browserPasskeys,
     photoPicker: createBrowserPhotoPicker(),
+    plateReader: createPlateReader(browserRuntime),
     scanFeedback: {...standIns.scanFeedback, playSound: playBrowserSound},
     shareSheet: createShareSheetStandIn(standIns.network, shareInBrowser),
     SheetTextInput: TextInput,
+    SnapshotCamera: createPreviewSnapshotCamera(cameraScene),
   };
 }

@@ -16,7 +16,9 @@ const FRAME_INTERVAL_MS = 120;
 const CANVAS_STYLE: CSSProperties = {position: 'absolute', inset: 0, width: '100%', height: '100%'};
 
 /** A SnapshotCamera that shows `scene`. */
-export function createPreviewSnapshotCamera(scene: CameraScene): ComponentType<SnapshotCameraProps> {
+export function createPreviewSnapshotCamera(
+  scene: CameraScene,
+): ComponentType<SnapshotCameraProps> {
   async function takeSnapshot(): Promise<Frame | null> {
     const source = scene.source.getValue();
     if (!source) {

@@ -13,12 +13,13 @@ import {createNotificationsStandIn, type NotificationsStandIn} from './notificat
 import {unsupportedPasskeys} from './passkeys';
 import {createPermissionsStandIn, type PermissionsStandIn} from './permissions';
 import {createPhotoPickerStandIn} from './photoPicker';
+import {createPlateCameraStandIn, type PlateCameraStandIn} from './plateReader';
 import {createPrinterStandIns, type PrinterHardware} from './printer/createPrinterStandIns';
 import {createScanFeedbackStandIn, type ScanFeedbackStandIn} from './scanFeedback';
 import {createShareSheetStandIn, type ShareSheetStandIn} from './shareSheet';
 
 /** Device capabilities, with the controls that tests and the dev panel use. */
-export interface StandIns extends DeviceCapabilities, BarcodeCameraStandIn {
+export interface StandIns extends DeviceCapabilities, BarcodeCameraStandIn, PlateCameraStandIn {
   clock: AdjustableClock;
   haptics: HapticsStandIn;
   keepAwake: KeepAwakeStandIn;
@@ -45,6 +46,7 @@ export function createStandIns({apiUrl, clock, sql}: StandInOptions): StandIns {
   const permissions = createPermissionsStandIn();
   return {
     ...createBarcodeCameraStandIn(),
+    ...createPlateCameraStandIn(),
     ...createPrinterStandIns(clock, permissions),
     clock,
     datePicker: {pickDate: async () => null, pickTime: async () => null},

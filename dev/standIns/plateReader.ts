@@ -1,21 +1,15 @@
 import type {PlateCandidate} from '@curbmark/domain/plateRead';
 import {useImperativeHandle} from 'react';
+import type {DeviceCapabilities} from '../../src/capabilities/DeviceCapabilities';
 import type {Frame, Size} from '../../src/capabilities/Frame';
-import type {PlateReader, SnapshotCameraProps, SnapshotSource} from '../../src/capabilities/PlateReader';
+import type {SnapshotCameraProps, SnapshotSource} from '../../src/capabilities/PlateReader';
 
-export interface PlateReaderStandIn extends PlateReader {
+export interface PlateCameraStandIn extends Pick<
+  DeviceCapabilities,
+  'plateReader' | 'SnapshotCamera'
+> {
   /** Every later read returns these candidates, or rejects with this error. */
-  setResult(result: PlateCandidate[] | Error): void;
-}
-
-export function createPlateReaderStandIn(): PlateReaderStandIn {
-  let result: PlateCandidate[] | Error = [];
-  return {
-    readPlate: () => (result instanceof Error ? Promise.reject(result) : Promise.resolve(result)),
-    setResult(newResult) {
-      result = newResult;
-    },
-  };
+  setPlateResult(result: PlateCandidate[] | Error): void;
 }
 
 export function createBlankFrame({width, height}: Size): Frame {
@@ -32,8 +26,20 @@ const blankSource: SnapshotSource = {
   takeSnapshot: async () => createBlankFrame({width: 960, height: 1280}),
 };
 
-/** Draws nothing. */
-export function BlankSnapshotCamera({ref}: SnapshotCameraProps): null {
+function BlankSnapshotCamera({ref}: SnapshotCameraProps): null {
   useImperativeHandle(ref, () => blankSource, []);
   return null;
+}
+
+export function createPlateCameraStandIn(): PlateCameraStandIn {
+  let result: PlateCandidate[] | Error = [];
+  return {
+    SnapshotCamera: BlankSnapshotCamera,
+    plateReader: {
+      readPlate: () => (result instanceof Error ? Promise.reject(result) : Promise.resolve(result)),
+    },
+    setPlateResult(newResult) {
+      result = newResult;
+    },
+  };
 }

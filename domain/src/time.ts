@@ -25,11 +25,22 @@ export function addCalendarDays(date: string, dayCount: number): string {
   return addDuration(`${date}T00:00:00Z`, dayCount * DAY_MS).slice(0, 10);
 }
 
-/** Returns the first instant of `date` (YYYY-MM-DD) in `timeZone` as a UTC ISO string. */
+/** Returns the instant of `date` (YYYY-MM-DD) and `time` (HH:mm) in `timeZone` as a UTC ISO string. */
+export function getInstantAt(date: string, time: string, timeZone: string): string {
+  const fields = new Date(`${date}T${time}:00Z`);
+  const instant = new TZDate(
+    fields.getUTCFullYear(),
+    fields.getUTCMonth(),
+    fields.getUTCDate(),
+    fields.getUTCHours(),
+    fields.getUTCMinutes(),
+    timeZone,
+  );
+  return new Date(instant.getTime()).toISOString();
+}
+
 export function getStartOfDate(date: string, timeZone: string): string {
-  const day = new Date(`${date}T00:00:00Z`);
-  const start = new TZDate(day.getUTCFullYear(), day.getUTCMonth(), day.getUTCDate(), timeZone);
-  return new Date(start.getTime()).toISOString();
+  return getInstantAt(date, '00:00', timeZone);
 }
 
 export function isTimeZone(timeZone: string): boolean {

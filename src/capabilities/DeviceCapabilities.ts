@@ -12,6 +12,7 @@ import type {Notifications} from './Notifications';
 import type {Passkeys} from './Passkeys';
 import type {Permissions} from './Permissions';
 import type {PhotoPicker} from './PhotoPicker';
+import type {PlateReader, SnapshotCameraProps} from './PlateReader';
 import type {BluetoothSerial, SunmiPrinter} from './Printing';
 import type {ScanFeedback} from './ScanFeedback';
 import type {ShareSheet} from './ShareSheet';
@@ -63,10 +64,12 @@ export interface DeviceCapabilities {
   passkeys: Passkeys;
   permissions: Permissions;
   photoPicker: PhotoPicker;
+  plateReader: PlateReader;
   scanFeedback: ScanFeedback;
   shareSheet: ShareSheet;
   /** A text input that keeps its bottom sheet above the keyboard. */
   SheetTextInput: ComponentType<TextInputProps>;
+  SnapshotCamera: ComponentType<SnapshotCameraProps>;
   sql: SqlExecutor;
   sunmiPrinter: SunmiPrinter;
 }

@@ -1,5 +1,6 @@
 import {BottomSheetTextInput} from '@gorhom/bottom-sheet';
 import type {DeviceCapabilities} from '../capabilities/DeviceCapabilities';
+import {createPlateReader} from '../services/plateReading/createPlateReader';
 import {BarcodeCamera} from './BarcodeCamera';
 import {bluetoothSerial} from './bluetoothSerial';
 import {clock} from './clock';
@@ -8,6 +9,7 @@ import {getDeviceInfo} from './deviceInfo';
 import {documentPicker} from './documentPicker';
 import {fileStore} from './fileStore';
 import {haptics} from './haptics';
+import {inferenceRuntime} from './inferenceRuntime';
 import {keepAwake} from './keepAwake';
 import {keychain} from './keychain';
 import {createLocationProvider} from './location';
@@ -18,6 +20,7 @@ import {permissions} from './permissions';
 import {photoPicker} from './photoPicker';
 import {scanFeedback} from './scanFeedback';
 import {shareSheet} from './shareSheet';
+import {SnapshotCamera} from './SnapshotCamera';
 import {createSqlExecutor} from './sqlExecutor';
 import {sunmiPrinter} from './sunmiPrinter';
 
@@ -40,9 +43,11 @@ export function createNativeCapabilities(): DeviceCapabilities {
     passkeys,
     permissions,
     photoPicker,
+    plateReader: createPlateReader(inferenceRuntime),
     scanFeedback,
     shareSheet,
     SheetTextInput: BottomSheetTextInput,
+    SnapshotCamera,
     sql: createSqlExecutor(),
     sunmiPrinter,
   };

@@ -1,8 +1,10 @@
 import type {ApiKey} from '@curbmark/domain/apiKey';
+import type {Event, Pass} from '@curbmark/domain/event';
 import type {ImportResource} from '@curbmark/domain/imports';
 import type {Officer} from '@curbmark/domain/officer';
 import type {Vehicle} from '@curbmark/domain/plate';
 import type {Permit, ScofflawEntry, ViolationCode, Zone} from '@curbmark/domain/reference';
+import type {Registration} from '@curbmark/domain/registration/parseRegistration';
 import type {ReportDraft} from '@curbmark/domain/report';
 import type {StoredTicket, TicketDraft} from '@curbmark/domain/ticket';
 import type {ListedReport} from '@curbmark/domain/ticketReview';
@@ -25,19 +27,33 @@ export type RootStackParams = {
   Chalk: {vehicle: Vehicle};
   ChalkTimers: undefined;
   Connect: undefined;
+  EventConflicts: {eventId: string};
+  EventDetail: {eventId: string};
+  EventForm: {event?: Event};
+  Events: undefined;
   Home: NavigatorScreenParams<HomeTabParams> | undefined;
   /** `eventId` is required for passes. */
   Import: {resource: ImportResource; eventId?: string};
-  /** `legalVehicle` is one that the officer saw as Legal and chose to ticket, so Save does not ask. */
-  IssueTicket: {initialValues: Partial<TicketDraft>; legalVehicle?: Vehicle};
+  IssueTicket: {
+    initialValues?: Partial<TicketDraft>;
+    /** The officer saw this vehicle as Legal and chose to ticket it, so Save does not ask. */
+    legalVehicle?: Vehicle;
+    /** Set by ScanRegistration, and cleared once the form has used it. */
+    registration?: Registration;
+  };
   /** More, before a shift has started. */
   OffShiftMenu: undefined;
   OperatorSettings: undefined;
+  PassBatch: {eventId: string};
+  PassDetail: {event: Event; passId: string};
+  Passes: {event: Event};
+  PassForm: {eventId: string; pass?: Pass};
   Passkeys: undefined;
   PaymentForm: {ticket: StoredTicket};
   PermitForm: {permit?: Permit};
   Permits: undefined;
   PhotoViewer: {photoIds: string[]; initialIndex: number};
+  PlateCamera: {state: string};
   PlateSearch: {initialText: string};
   PrinterSetup: undefined;
   Report: {initialValues: Partial<ReportDraft> & Pick<ReportDraft, 'action'>};
@@ -45,6 +61,7 @@ export type RootStackParams = {
   ReportReview: {report: ListedReport};
   ReportSearch: undefined;
   Review: undefined;
+  ScanRegistration: undefined;
   ScofflawForm: {entry?: ScofflawEntry};
   Scofflaws: undefined;
   Settings: undefined;

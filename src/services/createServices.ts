@@ -16,6 +16,7 @@ import {
 import {createEmitter, createObservable} from './observableValue';
 import {createPhotoService, type PhotoService} from './photos/photoService';
 import {createPlateCheckService, type PlateCheckService} from './plateCheck/plateCheckService';
+import {createPlateReadService, type PlateReadService} from './plateReading/plateReadService';
 import {createPlateSearchService, type PlateSearchService} from './plateSearch/plateSearchService';
 import {loadPreferenceService, type PreferenceService} from './preferences/preferenceService';
 import {loadPrinterService, type PrinterService} from './printing/printerService';
@@ -41,6 +42,7 @@ export interface Services extends ServiceContext {
   draftService: DraftService;
   entryService: EntryService;
   plateCheckService: PlateCheckService;
+  plateReadService: PlateReadService;
   plateSearchService: PlateSearchService;
   preferenceService: PreferenceService;
   printerService: PrinterService;
@@ -91,6 +93,7 @@ export async function createServices(capabilities: DeviceCapabilities): Promise<
   const entryService = createEntryService(core);
   const passkeyService = createPasskeyService(core, authService);
   const plateCheckService = createPlateCheckService(core);
+  const plateReadService = createPlateReadService(core);
   const plateSearchService = createPlateSearchService(core);
   const notificationService = createNotificationService(core);
   const alertService = createAlertService(core, plateCheckService, notificationService);
@@ -118,6 +121,7 @@ export async function createServices(capabilities: DeviceCapabilities): Promise<
     draftService,
     entryService,
     plateCheckService,
+    plateReadService,
     plateSearchService,
     reportService,
     retentionService,

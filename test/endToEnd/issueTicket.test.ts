@@ -28,5 +28,7 @@ it('prints and stores a ticket that an officer issues after signing in by mail',
   const printouts = await app.page.evaluate('previewDevice.printerHardware.printouts.getValue()');
   const paperText = new RegExp(`${row.number}.*ABC123 CA.*118 Main St.*FINE \\$35\\.00`, 's');
   expect(printouts).toMatchObject([{error: null, text: expect.stringMatching(paperText)}]);
-  expect(await readQrCodes(printouts[0])).toEqual([`https://parking.example.org/pay/${row.number}`]);
+  expect(await readQrCodes(printouts[0])).toEqual([
+    `https://parking.example.org/pay/${row.number}`,
+  ]);
 });

@@ -59,7 +59,10 @@ it('uploads the raw text with the plate that the officer corrected it to', async
 
 it('checks a look-alike that has a permit when the officer taps it', async () => {
   const backend = await startTestBackend();
-  await backend.database.insertInto('permits').values(buildPermit({plate: 'ABC123'})).execute();
+  await backend.database
+    .insertInto('permits')
+    .values(buildPermit({plate: 'ABC123'}))
+    .execute();
   await openCamera([{rawText: 'A8C123', confidence: 0.9}], {backend});
 
   await pressButton(/Look-alike/);

@@ -132,12 +132,17 @@ it('names a stale feed', async () => {
 
   await checkPlate('ABC123');
 
-  expect(await screen.findByText('Nothing from Development feed key since 1:30 PM.')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('Nothing from Development feed key since 1:30 PM.'),
+  ).toBeOnTheScreen();
 });
 
 it('marks a permit for another zone', async () => {
   const {backend} = await renderPatrol();
-  await backend.database.insertInto('permits').values(buildPermit({zoneIds: [RIVERSIDE.id]})).execute();
+  await backend.database
+    .insertInto('permits')
+    .values(buildPermit({zoneIds: [RIVERSIDE.id]}))
+    .execute();
 
   await checkPlate('ABC123');
 
@@ -147,10 +152,15 @@ it('marks a permit for another zone', async () => {
 it("lists another officer's ticket that is too old for the download", async () => {
   const {backend} = await renderPatrol({syncMode: 'returnToBase'});
   const secondOfficer = await createUserClient(backend, SECOND_OFFICER);
-  await secondOfficer.post('/tickets', buildTicket({officerId: SECOND_OFFICER.id, issuedAt: '2026-11-12T18:00:00Z'}));
+  await secondOfficer.post(
+    '/tickets',
+    buildTicket({officerId: SECOND_OFFICER.id, issuedAt: '2026-11-12T18:00:00Z'}),
+  );
   await checkPlate('ABC123');
 
   await pressButton(/1 prior ticket/);
 
-  expect(await screen.findByText('Nov 12, 2026, 10:00 AM 118 Main St · K7Q2-148')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('Nov 12, 2026, 10:00 AM 118 Main St · K7Q2-148'),
+  ).toBeOnTheScreen();
 });

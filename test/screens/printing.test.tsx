@@ -6,7 +6,10 @@ import {issueTicket, openTab, pressButton, selectOption} from '../support/screen
 import {waitUntil} from '../support/waitUntil';
 
 function renderWithHardware(changes, options = {}) {
-  return renderApp({...options, prepare: ({device}) => device.printerHardware.updateSettings(changes)});
+  return renderApp({
+    ...options,
+    prepare: ({device}) => device.printerHardware.updateSettings(changes),
+  });
 }
 
 function renderWithUnprintedTicket() {

@@ -1,6 +1,13 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {findVerdict, renderPatrol} from '../support/renderPatrol';
-import {checkPlate, fillField, fillTicketForm, issueTicket, openTab, pressButton} from '../support/screenActions';
+import {
+  checkPlate,
+  fillField,
+  fillTicketForm,
+  issueTicket,
+  openTab,
+  pressButton,
+} from '../support/screenActions';
 
 async function writeTicket(plate) {
   await checkPlate(plate);
@@ -66,11 +73,14 @@ it('asks when a payment without a state matches the plate of a visitor', async (
 it.each([
   ['wifi', 'Pay-by-cell ended 1:05 PM · Live check 1:30 PM'],
   ['offline', 'Pay-by-cell ended 1:05 PM · Checked 1:30 PM · cached 1:30 PM'],
-])('shows the evidence of a check made on the network type %s', async (networkType, expectedText) => {
-  const {device} = await renderPatrol({sessions: [{endAt: '2027-01-08T21:05:00Z'}]});
-  device.network.networkType.setValue(networkType);
+])(
+  'shows the evidence of a check made on the network type %s',
+  async (networkType, expectedText) => {
+    const {device} = await renderPatrol({sessions: [{endAt: '2027-01-08T21:05:00Z'}]});
+    device.network.networkType.setValue(networkType);
 
-  await issueTicket('ABC123');
+    await issueTicket('ABC123');
 
-  expect(screen.getByText(expectedText)).toBeOnTheScreen();
-});
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  },
+);

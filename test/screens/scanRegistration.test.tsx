@@ -27,7 +27,9 @@ it('names the fields that a registration filled', async () => {
   await scanBarcodes(device, CALIFORNIA_REGISTRATION);
 
   expect(
-    await screen.findByText('Plate · State · Make · Colour · VIN · Registration expiry · Body type'),
+    await screen.findByText(
+      'Plate · State · Make · Colour · VIN · Registration expiry · Body type',
+    ),
   ).toBeOnTheScreen();
 });
 

@@ -20,7 +20,10 @@ async function createPhoneWithRecords() {
   });
   const officer = await createUserClient(services.backend, OFFICER);
   const uploads = [
-    ['/chalks', {plate: 'CHALK', zoneId: DOWNTOWN.id, frontPos: 3, rearPos: 9, markedAt: CREATED_AT}],
+    [
+      '/chalks',
+      {plate: 'CHALK', zoneId: DOWNTOWN.id, frontPos: 3, rearPos: 9, markedAt: CREATED_AT},
+    ],
     ['/tickets', buildTicket({plate: 'TICKET', issuedAt: CREATED_AT})],
     ['/reports', {plate: 'TOW', action: 'tow', towCompany: 'Bay Towing', reportedAt: CREATED_AT}],
     ['/reports', {plate: 'BOOT', action: 'boot', reportedAt: CREATED_AT}],
@@ -48,7 +51,10 @@ async function listDownloadedPlates({database}) {
       database.selectFrom(name).select('plate').orderBy('plate').execute(),
     ),
   );
-  return lists.flat().map(({plate}) => plate).join(' ');
+  return lists
+    .flat()
+    .map(({plate}) => plate)
+    .join(' ');
 }
 
 it.each([
@@ -88,5 +94,8 @@ it("keeps a supervisor's void on the phone's own ticket after its summary is pru
 
   await downloadAfter(services, 31 * DAY_MS);
 
-  expect(await services.ticketService.getTicket(id)).toMatchObject({status: 'voided', voidReason: 'Paid'});
+  expect(await services.ticketService.getTicket(id)).toMatchObject({
+    status: 'voided',
+    voidReason: 'Paid',
+  });
 });

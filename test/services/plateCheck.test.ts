@@ -2,7 +2,12 @@ import {HOUR_MS, MINUTE_MS, SECOND_MS} from '@curbmark/domain/time';
 import {DOWNTOWN} from '../../dev/seed/town';
 import {buildTicketDraft} from '../support/builders';
 import {METER_FIELDS} from '../support/sessionBuilders';
-import {createFeedServices, failRequests, setStaleAfterMin, suspendRequests} from '../support/sessions';
+import {
+  createFeedServices,
+  failRequests,
+  setStaleAfterMin,
+  suspendRequests,
+} from '../support/sessions';
 
 const VEHICLE = {plate: 'ABC123', state: 'CA', spaceNumber: null};
 const QUERY = {...VEHICLE, zoneId: DOWNTOWN.id};
@@ -53,11 +58,17 @@ it('gives the server 3 seconds to confirm a check', async () => {
 
   await plateCheckService.fetchServerRecords(QUERY);
 
-  expect(interceptor).toHaveBeenCalledWith(expect.objectContaining({url: '/plate-status', timeout: 3000}), expect.anything());
+  expect(interceptor).toHaveBeenCalledWith(
+    expect.objectContaining({url: '/plate-status', timeout: 3000}),
+    expect.anything(),
+  );
 });
 
 it('asks the server while the first download is incomplete', async () => {
-  const {plateCheckService, referenceService} = await createFeedServices({sessions: [{}], syncMode: 'returnToBase'});
+  const {plateCheckService, referenceService} = await createFeedServices({
+    sessions: [{}],
+    syncMode: 'returnToBase',
+  });
   await referenceService.setRole('attendant');
   await referenceService.setRole('officer');
 
@@ -85,11 +96,16 @@ describe('the recheck at Save', () => {
     const recheck = plateCheckService.recheckPlate(VEHICLE);
     backend.clock.advanceTime(SECOND_MS);
 
-    expect((await recheck).evidence).toMatchObject({verdict: 'legal', cachedAt: expect.any(String)});
+    expect((await recheck).evidence).toMatchObject({
+      verdict: 'legal',
+      cachedAt: expect.any(String),
+    });
   });
 
   it("prefers the server's last answer to an older download when the request fails", async () => {
-    const {backend, device, feed, plateCheckService} = await createFeedServices({syncMode: 'returnToBase'});
+    const {backend, device, feed, plateCheckService} = await createFeedServices({
+      syncMode: 'returnToBase',
+    });
     backend.clock.advanceTime(HOUR_MS);
     await feed.postSessions({endAt: null});
     await plateCheckService.fetchServerRecords(QUERY);

@@ -11,7 +11,10 @@ async function listOfferedPlates(rawText, permitVehicle) {
 }
 
 it('offers a known plate that differs by two confusable characters, after the read', async () => {
-  expect(await listOfferedPlates('D0N0R', {plate: 'DONOR', state: 'CA'})).toEqual(['D0N0R', 'DONOR']);
+  expect(await listOfferedPlates('D0N0R', {plate: 'DONOR', state: 'CA'})).toEqual([
+    'D0N0R',
+    'DONOR',
+  ]);
 });
 
 it('does not offer a look-alike from another state', async () => {
@@ -25,7 +28,10 @@ it('lists a read that is itself a known plate once', async () => {
 it('uploads a read that was confirmed offline before a restart', async () => {
   const {backend, device, plateReadService, stopServices} = await createTestServices();
   device.network.networkType.setValue('offline');
-  await plateReadService.confirmRead({rawText: 'A8C123', confidence: 0.6}, {plate: 'ABC123', state: 'CA'});
+  await plateReadService.confirmRead(
+    {rawText: 'A8C123', confidence: 0.6},
+    {plate: 'ABC123', state: 'CA'},
+  );
   stopServices();
   device.network.networkType.setValue('wifi');
 

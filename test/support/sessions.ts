@@ -51,7 +51,9 @@ export async function createFeedServices({sessions = [], ...options} = {}) {
   const feed = await createFeed(backend);
   await feed.postSessions(...sessions);
   const services = await createTestServices({...options, backend});
-  services.device.network.setInterceptor((request, sendRequest) => sendRequest({...request, timeout: 0}));
+  services.device.network.setInterceptor((request, sendRequest) =>
+    sendRequest({...request, timeout: 0}),
+  );
   return {...services, feed};
 }
 

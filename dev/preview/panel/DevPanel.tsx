@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {CameraSection} from './CameraSection';
 import {ClockSection} from './ClockSection';
 import type {SectionProps} from './controls';
 import {DeviceSection} from './DeviceSection';
@@ -7,6 +8,7 @@ import {PassSection} from './PassSection';
 import {PaymentSection} from './PaymentSection';
 import {PrinterSection} from './PrinterSection';
 import {SignInSection} from './SignInSection';
+import {VehicleSection} from './VehicleSection';
 
 export function DevPanel({device}: SectionProps): ReactElement {
   return (
@@ -14,6 +16,8 @@ export function DevPanel({device}: SectionProps): ReactElement {
       <SignInSection device={device} />
       <DeviceSection device={device} />
       <PrinterSection device={device} />
+      <CameraSection device={device} />
+      <VehicleSection device={device} />
       <PassSection device={device} />
       <ClockSection device={device} />
       <PaymentSection />

@@ -14,7 +14,7 @@ interface SearchFilter {
 type RecordToSave = {
   [Resource in ReferenceResource]: {
     resource: Resource;
-    record: Omit<ReferenceRecord<Resource>, 'status' | 'usedAt' | 'usedByDeviceId'>;
+    record: Omit<ReferenceRecord<Resource>, 'status' | 'usedAt' | 'usedByDeviceId' | 'version'>;
   };
 }[ReferenceResource];
 

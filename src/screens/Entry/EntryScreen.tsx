@@ -38,7 +38,9 @@ export function EntryScreen(): ReactElement {
         title={t('entry.noEventsTitle')}
         message={t('entry.noEventsMessage')}
       />
-    ) : <ListSkeleton />;
+    ) : (
+      <ListSkeleton />
+    );
   }
 
   return (

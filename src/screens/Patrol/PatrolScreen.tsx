@@ -104,6 +104,9 @@ export function PatrolScreen({navigation, route}: TabProps<'Patrol'>): ReactElem
         hasResult={check !== null}
         onSubmit={form.handleSubmit(values => checkVehicle(values))}
         onClear={clearCheck}
+        onOpenCamera={() =>
+          navigation.navigate('PlateCamera', {state: check ? emptyVehicle.state : vehicle.state})
+        }
       />
       <DraftBanner />
       {check ? (

@@ -48,7 +48,10 @@ export function PlateCameraScreen({navigation, route}: ScreenProps<'PlateCamera'
   }, showFailure);
 
   const isScanning = useIsScreenActive() && (status === 'scanning' || status === 'noPlate');
-  usePlateScanner(isScanning && !isReading ? camera : null, {onRead: openSheet, onFailure: showFailure});
+  usePlateScanner(isScanning && !isReading ? camera : null, {
+    onRead: openSheet,
+    onFailure: showFailure,
+  });
 
   function checkVehicle(vehicle: Vehicle): void {
     setSheetCandidates(null);

@@ -53,7 +53,12 @@ export function ScanRegistrationScreen({
           hint={t('registration.hint')}
           aspectRatio={2}
           renderCamera={cameraProps => (
-            <BarcodeCamera {...cameraProps} formats={FORMATS} isFullResolution onFrame={handleFrame} />
+            <BarcodeCamera
+              {...cameraProps}
+              formats={FORMATS}
+              isFullResolution
+              onFrame={handleFrame}
+            />
           )}
         />
         {rejection ? (

@@ -11,7 +11,13 @@ import {listLookAlikes, listPlateOptions, type PlateOption} from './plateOptions
 /** The aiming marks are twice as wide as tall; the extra height leaves room for a tilted plate. */
 const AIMED_ASPECT_RATIO = 1.5;
 
-const LISTS_WITH_PLATES = ['sessions', 'permits', 'scofflawEntries', 'chalkMarks', 'tickets'] as const;
+const LISTS_WITH_PLATES = [
+  'sessions',
+  'permits',
+  'scofflawEntries',
+  'chalkMarks',
+  'tickets',
+] as const;
 
 export interface PlateReadService {
   /** Reads the middle of the camera's preview. The image is not stored. */
@@ -59,14 +65,16 @@ export function createPlateReadService(core: CoreServices): PlateReadService {
         readAt: clock.getCurrentTime().toISOString(),
         officerId: officer.id,
       };
-      await syncService.commitRecords([], transaction => enqueueRecord(transaction, {
-        kind: 'plateRead',
-        recordId: plateRead.id,
-        authorId: officer.id,
-        label: plate,
-        payload: plateRead,
-        createdAt: plateRead.readAt,
-      }));
+      await syncService.commitRecords([], transaction =>
+        enqueueRecord(transaction, {
+          kind: 'plateRead',
+          recordId: plateRead.id,
+          authorId: officer.id,
+          label: plate,
+          payload: plateRead,
+          createdAt: plateRead.readAt,
+        }),
+      );
     },
   };
 }

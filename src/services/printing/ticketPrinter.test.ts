@@ -186,7 +186,9 @@ describe.each([ESC_POS, ZEBRA])('$name over Bluetooth', config => {
   it('detects the language whatever the name suggests', async () => {
     const language = config.language === 'zpl' ? 'escpos' : 'zpl';
 
-    const detectedLanguage = await runTimersFor(ticketPrinter.detectLanguage({...config, language}));
+    const detectedLanguage = await runTimersFor(
+      ticketPrinter.detectLanguage({...config, language}),
+    );
 
     expect(detectedLanguage).toBe(config.language);
   });

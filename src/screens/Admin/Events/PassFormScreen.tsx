@@ -23,7 +23,9 @@ export function PassFormScreen({route}: ScreenProps<'PassForm'>): ReactElement {
   const [saveRecord] = useSaveRecordMutation();
 
   function setIsRevoked(isRevoked: boolean): void {
-    revokedAt.onChange(isRevoked ? (pass?.revokedAt ?? clock.getCurrentTime().toISOString()) : null);
+    revokedAt.onChange(
+      isRevoked ? (pass?.revokedAt ?? clock.getCurrentTime().toISOString()) : null,
+    );
   }
 
   return (

@@ -6,6 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {DateField} from '../../../components/fields/DateField';
 import {FieldRow} from '../../../components/fields/FieldRow';
 import {FormTextField} from '../../../components/fields/FormTextField';
+import {VehicleFields} from '../../../components/fields/VehicleFields';
 import {useAppSelector} from '../../../hooks/useAppSelector';
 import {useRecordId} from '../../../hooks/useRecordId';
 import {useSchemaForm} from '../../../hooks/useSchemaForm';
@@ -17,7 +18,6 @@ import {
 } from '../../../redux/endpoints/adminEndpoints';
 import {selectSettings} from '../../../redux/slices/syncSlice';
 import {FormScreen} from '../components/FormScreen';
-import {VehicleFields} from '../components/VehicleFields';
 import {PermitZonesField} from './PermitZonesField';
 
 const DEFAULT_VALIDITY_DAYS = 365;

@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FieldRow} from '../../../components/fields/FieldRow';
 import {FormTextField} from '../../../components/fields/FormTextField';
+import {VehicleFields} from '../../../components/fields/VehicleFields';
 import {useAppSelector} from '../../../hooks/useAppSelector';
 import {useRecordId} from '../../../hooks/useRecordId';
 import {useSchemaForm} from '../../../hooks/useSchemaForm';
@@ -15,7 +16,6 @@ import {selectSettings} from '../../../redux/slices/syncSlice';
 import {FormAmountField} from '../components/FormAmountField';
 import {FormScreen} from '../components/FormScreen';
 import {FormSwitchField} from '../components/FormSwitchField';
-import {VehicleFields} from '../components/VehicleFields';
 
 export function ScofflawFormScreen({route}: ScreenProps<'ScofflawForm'>): ReactElement {
   const {t} = useTranslation();

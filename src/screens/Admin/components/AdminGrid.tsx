@@ -53,6 +53,11 @@ export function AdminGrid(): ReactElement {
           onPress={() => navigation.navigate('Scofflaws')}
         />
         <AdminTile
+          icon="calendar-star"
+          label={t('events.title')}
+          onPress={() => navigation.navigate('Events')}
+        />
+        <AdminTile
           icon="account-group"
           label={t('staff.title')}
           onPress={() => navigation.navigate('Staff')}

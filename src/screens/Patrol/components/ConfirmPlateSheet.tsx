@@ -27,14 +27,22 @@ interface Props {
   onClose(): void;
 }
 
-export function ConfirmPlateSheet({candidates, initialState, onConfirm, onClose}: Props): ReactElement {
+export function ConfirmPlateSheet({
+  candidates,
+  initialState,
+  onConfirm,
+  onClose,
+}: Props): ReactElement {
   const {t} = useTranslation();
   const {plateReadService} = useServices();
   const [editedCandidate, setEditedCandidate] = useState(candidates[0]);
   const isUncertain = editedCandidate !== undefined && !isConfidentRead(editedCandidate);
   const [isEditRequested, setIsEditRequested] = useState(candidates.length === 0);
   const isEditing = isEditRequested || isUncertain;
-  const form = useSchemaForm(vehicleSchema, {plate: candidates[0]?.rawText ?? '', state: initialState});
+  const form = useSchemaForm(vehicleSchema, {
+    plate: candidates[0]?.rawText ?? '',
+    state: initialState,
+  });
   // The reads themselves are offered at once, and also when the look-alike query fails.
   const {currentData: options = listPlateOptions(candidates, [])} = useListPlateOptionsQuery({
     candidates,
@@ -73,7 +81,11 @@ export function ConfirmPlateSheet({candidates, initialState, onConfirm, onClose}
       {options.length > 0 && (
         <RowGroup>
           {options.map(option => (
-            <PlateOptionRow key={option.plate} option={option} onPress={() => selectOption(option)} />
+            <PlateOptionRow
+              key={option.plate}
+              option={option}
+              onPress={() => selectOption(option)}
+            />
           ))}
         </RowGroup>
       )}

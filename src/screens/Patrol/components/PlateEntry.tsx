@@ -14,9 +14,16 @@ interface Props {
   hasResult: boolean;
   onSubmit(): void;
   onClear(): void;
+  onOpenCamera(): void;
 }
 
-export function PlateEntry({control, hasResult, onSubmit, onClear}: Props): ReactElement {
+export function PlateEntry({
+  control,
+  hasResult,
+  onSubmit,
+  onClear,
+  onOpenCamera,
+}: Props): ReactElement {
   const {t} = useTranslation();
   const hasText = useWatch({control, name: 'plate'}) !== '';
 
@@ -52,6 +59,7 @@ export function PlateEntry({control, hasResult, onSubmit, onClear}: Props): Reac
         trailing={hasText && button}
         style={styles.plate}
       />
+      <IconButton icon="camera" isFilled label={t('plateCamera.open')} onPress={onOpenCamera} />
     </Row>
   );
 }

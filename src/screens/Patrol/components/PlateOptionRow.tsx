@@ -13,7 +13,9 @@ interface Props {
 function OptionPill({option}: Pick<Props, 'option'>): ReactElement {
   const {t} = useTranslation();
   if (option.plate !== option.rawText) {
-    return <StatusPill tone="accent" icon="approximately-equal" label={t('plateCamera.lookAlike')} />;
+    return (
+      <StatusPill tone="accent" icon="approximately-equal" label={t('plateCamera.lookAlike')} />
+    );
   }
   // Rounded down, so that a read below the threshold never shows as 70%.
   const label = t('plateCamera.confidence', {percent: Math.floor(option.confidence * 100)});

@@ -37,7 +37,10 @@ export function PlateMismatchSheet({
           <PlateBadge {...typedVehicle} />
         </Row>
       </Card>
-      <Button label={t('registration.mismatch.useScanned', scannedVehicle)} onPress={onUseScanned} />
+      <Button
+        label={t('registration.mismatch.useScanned', scannedVehicle)}
+        onPress={onUseScanned}
+      />
       <Button
         variant="secondary"
         label={t('registration.mismatch.keepTyped', typedVehicle)}

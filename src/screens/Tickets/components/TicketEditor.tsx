@@ -14,6 +14,7 @@ import {generateId} from '../../../services/generateId';
 import {useSaveRecheck} from '../useSaveRecheck';
 import {ChalkEvidenceField} from './ChalkEvidenceField';
 import {RecheckSheet} from './RecheckSheet';
+import {RegistrationScan} from './RegistrationScan';
 import {TicketFields} from './TicketFields';
 import {VehicleDetailFields} from './VehicleDetailFields';
 
@@ -60,6 +61,7 @@ export function TicketEditor({initialValues, onIssued}: Props): ReactElement {
           isDisabled: photoInput.isBusy,
         },
       ]}>
+      <RegistrationScan form={form} />
       <ChalkEvidenceField form={form} initialValues={initialValues} />
       <TicketFields control={form.control} gpsStatus={draft.gps.status} />
       <PhotoField input={photoInput} isDisabled={isSaving} />

@@ -3,7 +3,8 @@ import type {TFunction} from 'i18next';
 import type {Formatter} from '../../../i18n/formatter';
 
 export interface ScannedValue {
-  name: 'plate' | 'state' | 'make' | 'colour' | 'vin' | 'registrationExpiry' | 'bodyType' | 'plateType';
+  name:
+    'plate' | 'state' | 'make' | 'colour' | 'vin' | 'registrationExpiry' | 'bodyType' | 'plateType';
   value: string;
 }
 

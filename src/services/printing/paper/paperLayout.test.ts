@@ -31,7 +31,9 @@ it('loses no character when it wraps', () => {
 it('makes no line wider than the paper', () => {
   fc.assert(
     fc.property(texts, fc.constantFrom(...PAPER_WIDTHS), (text, widthDots) => {
-      expect(wrapParagraph(text, widthDots).filter(line => line.length * 12 > widthDots)).toEqual([]);
+      expect(wrapParagraph(text, widthDots).filter(line => line.length * 12 > widthDots)).toEqual(
+        [],
+      );
     }),
     FAST_CHECK_OPTIONS,
   );

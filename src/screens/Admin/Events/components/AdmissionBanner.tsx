@@ -39,7 +39,11 @@ export function AdmissionBanner({passId, usedAt, deviceId}: Props): ReactElement
         <ConfirmSheet
           title={t('events.undo.title')}
           message={t('events.undo.message')}
-          confirmAction={{label: t('events.undo.confirm'), isLoading: isUndoing, onPress: confirmUndo}}
+          confirmAction={{
+            label: t('events.undo.confirm'),
+            isLoading: isUndoing,
+            onPress: confirmUndo,
+          }}
           onClose={() => setIsConfirming(false)}
         />
       )}

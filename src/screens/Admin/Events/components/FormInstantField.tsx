@@ -44,7 +44,11 @@ export function FormInstantField<Values extends FieldValues, Output>({
         error={fieldState.error?.message}
         onChange={pickedDate => field.onChange(getInstantAt(pickedDate, time, timeZone))}
       />
-      <PressableField label={timeLabel} icon="clock-outline" valueText={timeText} onPress={pickTime}>
+      <PressableField
+        label={timeLabel}
+        icon="clock-outline"
+        valueText={timeText}
+        onPress={pickTime}>
         <AppText>{timeText}</AppText>
       </PressableField>
     </FieldRow>

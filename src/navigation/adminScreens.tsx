@@ -1,0 +1,66 @@
+import {ApiKeyFormScreen} from '../screens/Admin/Connect/ApiKeyFormScreen';
+import {ApiKeySecretScreen} from '../screens/Admin/Connect/ApiKeySecretScreen';
+import {ConnectScreen} from '../screens/Admin/Connect/ConnectScreen';
+import {EventConflictsScreen} from '../screens/Admin/Events/EventConflictsScreen';
+import {EventDetailScreen} from '../screens/Admin/Events/EventDetailScreen';
+import {EventFormScreen} from '../screens/Admin/Events/EventFormScreen';
+import {EventsScreen} from '../screens/Admin/Events/EventsScreen';
+import {PassBatchScreen} from '../screens/Admin/Events/PassBatchScreen';
+import {PassDetailScreen} from '../screens/Admin/Events/PassDetailScreen';
+import {PassesScreen} from '../screens/Admin/Events/PassesScreen';
+import {PassFormScreen} from '../screens/Admin/Events/PassFormScreen';
+import {ImportScreen} from '../screens/Admin/Import/ImportScreen';
+import {OperatorSettingsScreen} from '../screens/Admin/OperatorSettings/OperatorSettingsScreen';
+import {PermitFormScreen} from '../screens/Admin/Permits/PermitFormScreen';
+import {PermitsScreen} from '../screens/Admin/Permits/PermitsScreen';
+import {PaymentFormScreen} from '../screens/Admin/Review/PaymentFormScreen';
+import {ReportReviewScreen} from '../screens/Admin/Review/ReportReviewScreen';
+import {ReportSearchScreen} from '../screens/Admin/Review/ReportSearchScreen';
+import {ReviewScreen} from '../screens/Admin/Review/ReviewScreen';
+import {TicketReviewScreen} from '../screens/Admin/Review/TicketReviewScreen';
+import {TicketSearchScreen} from '../screens/Admin/Review/TicketSearchScreen';
+import {TicketStatisticsScreen} from '../screens/Admin/Review/TicketStatisticsScreen';
+import {ScofflawFormScreen} from '../screens/Admin/Scofflaws/ScofflawFormScreen';
+import {ScofflawsScreen} from '../screens/Admin/Scofflaws/ScofflawsScreen';
+import {StaffFormScreen} from '../screens/Admin/Staff/StaffFormScreen';
+import {StaffScreen} from '../screens/Admin/Staff/StaffScreen';
+import {ViolationCodeFormScreen} from '../screens/Admin/ViolationCodes/ViolationCodeFormScreen';
+import {ViolationCodesScreen} from '../screens/Admin/ViolationCodes/ViolationCodesScreen';
+import {ZoneFormScreen} from '../screens/Admin/Zones/ZoneFormScreen';
+import {ZonesScreen} from '../screens/Admin/Zones/ZonesScreen';
+import {Stack} from './routes';
+
+export const ADMIN_SCREENS = (
+  <Stack.Group>
+    <Stack.Screen name="ApiKeyForm" component={ApiKeyFormScreen} />
+    <Stack.Screen name="ApiKeySecret" component={ApiKeySecretScreen} />
+    <Stack.Screen name="Connect" component={ConnectScreen} />
+    <Stack.Screen name="EventConflicts" component={EventConflictsScreen} />
+    <Stack.Screen name="EventDetail" component={EventDetailScreen} />
+    <Stack.Screen name="EventForm" component={EventFormScreen} />
+    <Stack.Screen name="Events" component={EventsScreen} />
+    <Stack.Screen name="Import" component={ImportScreen} />
+    <Stack.Screen name="OperatorSettings" component={OperatorSettingsScreen} />
+    <Stack.Screen name="PassBatch" component={PassBatchScreen} />
+    <Stack.Screen name="PassDetail" component={PassDetailScreen} />
+    <Stack.Screen name="PassForm" component={PassFormScreen} />
+    <Stack.Screen name="Passes" component={PassesScreen} />
+    <Stack.Screen name="PaymentForm" component={PaymentFormScreen} />
+    <Stack.Screen name="PermitForm" component={PermitFormScreen} />
+    <Stack.Screen name="Permits" component={PermitsScreen} />
+    <Stack.Screen name="ReportReview" component={ReportReviewScreen} />
+    <Stack.Screen name="ReportSearch" component={ReportSearchScreen} />
+    <Stack.Screen name="Review" component={ReviewScreen} />
+    <Stack.Screen name="ScofflawForm" component={ScofflawFormScreen} />
+    <Stack.Screen name="Scofflaws" component={ScofflawsScreen} />
+    <Stack.Screen name="Staff" component={StaffScreen} />
+    <Stack.Screen name="StaffForm" component={StaffFormScreen} />
+    <Stack.Screen name="TicketReview" component={TicketReviewScreen} />
+    <Stack.Screen name="TicketSearch" component={TicketSearchScreen} />
+    <Stack.Screen name="TicketStatistics" component={TicketStatisticsScreen} />
+    <Stack.Screen name="ViolationCodeForm" component={ViolationCodeFormScreen} />
+    <Stack.Screen name="ViolationCodes" component={ViolationCodesScreen} />
+    <Stack.Screen name="ZoneForm" component={ZoneFormScreen} />
+    <Stack.Screen name="Zones" component={ZonesScreen} />
+  </Stack.Group>
+);
