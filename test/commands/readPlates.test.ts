@@ -45,7 +45,10 @@ beforeAll(async () => {
 afterAll(() => rmSync(directory, {recursive: true}));
 
 function getCandidates(file) {
-  const lines = result.stdout.trimEnd().split('\n').map(line => JSON.parse(line));
+  const lines = result.stdout
+    .trimEnd()
+    .split('\n')
+    .map(line => JSON.parse(line));
   return lines.find(line => line.file === file)?.candidates;
 }
 

@@ -60,7 +60,9 @@ it.each([
   ['no record separator', '\x1e', ''],
   ['a spaced, lower-case plate', '3RTB516', ' 3rtb 516 '],
 ])('gives the same result with %s', (_description, pattern, replacement) => {
-  expect(parseEditedText(pattern, replacement)).toEqual(parseRegistration(CALIFORNIA_TEXT).registration);
+  expect(parseEditedText(pattern, replacement)).toEqual(
+    parseRegistration(CALIFORNIA_TEXT).registration,
+  );
 });
 
 it('ignores New York’s element IDs in another state', () => {

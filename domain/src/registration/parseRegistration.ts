@@ -46,7 +46,10 @@ function readRegistration({state, elements}: AamvaDocument): Registration {
     state,
     vin: readElement('VAD', registeredVinSchema),
     make: makeCode && expandMakeCode(makeCode),
-    colours: colourCodes?.match(/[A-Z]+/g)?.slice(0, 2).map(expandColourCode),
+    colours: colourCodes
+      ?.match(/[A-Z]+/g)
+      ?.slice(0, 2)
+      .map(expandColourCode),
     bodyCode: readNewYorkElement('ZVC') ?? readElement('VAO'),
     plateTypeCode: readNewYorkElement('RAL'),
     expiryDate: dateSchema.safeParse(expiryText).data,

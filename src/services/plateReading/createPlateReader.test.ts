@@ -14,7 +14,10 @@ it('loads each of the two models once for concurrent reads', async () => {
 });
 
 it('loads a model again after a failure', async () => {
-  const loadModel = jest.fn().mockRejectedValueOnce(new Error('ENOSPC')).mockResolvedValue(EMPTY_MODEL);
+  const loadModel = jest
+    .fn()
+    .mockRejectedValueOnce(new Error('ENOSPC'))
+    .mockResolvedValue(EMPTY_MODEL);
   const {readPlate} = createPlateReader({loadModel});
   await expect(readPlate(FRAME)).rejects.toThrow('ENOSPC');
 

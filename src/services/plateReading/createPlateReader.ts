@@ -26,7 +26,11 @@ const MAX_CANDIDATE_COUNT = 3;
 /** Text that scores below this fraction of a plate number's line is its slogan or a sticker. */
 const MIN_RELATIVE_LINE_SCORE = 0.6;
 
-async function readLine(recognizer: Model, frame: Frame, line: TextLine): Promise<PlateCandidate[]> {
+async function readLine(
+  recognizer: Model,
+  frame: Frame,
+  line: TextLine,
+): Promise<PlateCandidate[]> {
   const readings = [];
   for (const {margins, widthScale} of LINE_VIEWS) {
     const lineFrame = await frame.cropFrame(getLineRegion(line, margins, frame));
@@ -35,7 +39,11 @@ async function readLine(recognizer: Model, frame: Frame, line: TextLine): Promis
   return mergeReadings(readings);
 }
 
-async function readFrame(detector: Model, recognizer: Model, sourceFrame: Frame): Promise<PlateCandidate[]> {
+async function readFrame(
+  detector: Model,
+  recognizer: Model,
+  sourceFrame: Frame,
+): Promise<PlateCandidate[]> {
   const {frame, lines} = await locateLines(detector, sourceFrame);
   const candidates = [];
   let minScore = 0;

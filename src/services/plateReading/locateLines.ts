@@ -2,7 +2,13 @@ import type {Frame} from '../../capabilities/Frame';
 import type {Model} from '../../capabilities/InferenceRuntime';
 import {detectText} from './detectText';
 import type {Component} from './findComponents';
-import {estimateTiltDegrees, getLineRegion, groupLines, type Margins, type TextLine} from './textLines';
+import {
+  estimateTiltDegrees,
+  getLineRegion,
+  groupLines,
+  type Margins,
+  type TextLine,
+} from './textLines';
 
 /** Plate numbers are large text, so a small input finds them and keeps per-pixel work low. */
 const DETECTOR_PIXEL_COUNT = 256 * 128;

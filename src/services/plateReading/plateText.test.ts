@@ -41,3 +41,12 @@ it('halves the confidence of two equally confident readings that disagree', () =
 it.each(['', '7', 'NEWYORK', 'SUNSHINESTATE'])('drops the reading "%s"', rawText => {
   expect(mergeReadings([{rawText, confidence: 1}])).toEqual([]);
 });
+
+it('drops a misreading of a state name that another reading identifies', () => {
+  const candidates = mergeReadings([
+    {rawText: 'NEVADA', confidence: 0.9},
+    {rawText: 'NEVADI', confidence: 0.4},
+  ]);
+
+  expect(candidates).toEqual([]);
+});

@@ -10,11 +10,6 @@ const STATE_WORDS = new Set(
   Object.values(STATE_NAMES).map(name => name.toUpperCase().replace(/[^A-Z]/g, '')),
 );
 
-/** Slogans need no list, because they exceed a plate number's 8 characters. */
-function isPlateNumber(text: string): boolean {
-  return plateSchema.safeParse(text).success && !STATE_WORDS.has(text);
-}
-
 /** The confidence is that of the least certain character; a mean would hide one wrong character. */
 export function createReading(characters: RecognizedCharacter[]): PlateCandidate {
   return {
@@ -28,10 +23,14 @@ export function createReading(characters: RecognizedCharacter[]): PlateCandidate
  * readings disagree, each confidence is multiplied by its share of their sum.
  */
 export function mergeReadings(readings: PlateCandidate[]): PlateCandidate[] {
+  // One reading identifies a state name; the others are then misreadings of it.
+  if (readings.some(({rawText}) => STATE_WORDS.has(rawText))) {
+    return [];
+  }
   const distinctReadings = uniqBy(orderBy(readings, 'confidence', 'desc'), 'rawText');
   const confidenceSum = sumBy(distinctReadings, 'confidence');
   return distinctReadings
-    .filter(({rawText}) => isPlateNumber(rawText))
+    .filter(({rawText}) => plateSchema.safeParse(rawText).success)
     .map(({rawText, confidence}) => ({
       rawText,
       confidence: confidence * (confidence / confidenceSum),

@@ -1,7 +1,15 @@
 import {estimateTiltDegrees, getLineRegion, groupLines} from './textLines';
 
 function buildBox(overrides = {}) {
-  return {centerX: 100, centerY: 80, width: 80, height: 24, angleDegrees: 0, meanProbability: 1, ...overrides};
+  return {
+    centerX: 100,
+    centerY: 80,
+    width: 80,
+    height: 24,
+    angleDegrees: 0,
+    meanProbability: 1,
+    ...overrides,
+  };
 }
 
 it('joins the two halves of a number', () => {

@@ -61,7 +61,10 @@ function joinCores(core: Region, other: Region): Region {
 /** Text height, reduced for a line that is too short or too long to be a plate number. */
 export function scoreLine({core, textHeight}: TextLine): number {
   const aspectRatio = core.width / textHeight;
-  return textHeight * Math.min(1, aspectRatio / MIN_LINE_ASPECT_RATIO, MAX_LINE_ASPECT_RATIO / aspectRatio);
+  return (
+    textHeight *
+    Math.min(1, aspectRatio / MIN_LINE_ASPECT_RATIO, MAX_LINE_ASPECT_RATIO / aspectRatio)
+  );
 }
 
 /** Joins boxes that a logo or a gap separates, and returns the most plate-like line first. */
@@ -80,7 +83,11 @@ export function groupLines(boxes: Component[]): TextLine[] {
 }
 
 /** The part of a frame of `frameSize` that lies within `margins` of the line's core. */
-export function getLineRegion({core, marginUnit}: TextLine, margins: Margins, frameSize: Size): Region {
+export function getLineRegion(
+  {core, marginUnit}: TextLine,
+  margins: Margins,
+  frameSize: Size,
+): Region {
   const marginX = margins.x * marginUnit;
   const marginY = margins.y * marginUnit;
   const left = clamp(Math.round(core.left - marginX), 0, frameSize.width - 1);
