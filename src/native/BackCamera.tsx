@@ -5,7 +5,7 @@ import type {CameraProps} from '../capabilities/Camera';
 
 type Props = CameraProps & Pick<CameraViewProps, 'outputs' | 'ref'>;
 
-export function BackCamera({isTorchOn, onError, ...props}: Props): ReactElement {
+function ActiveCamera({isTorchOn, onError, ...props}: Props): ReactElement {
   const hasTorch = useCameraDevice('back')?.hasTorch;
   const [status, setStatus] = useState<'stopped' | 'running' | 'failed'>('stopped');
   const reportFailure = useEffectEvent(onError);
@@ -35,4 +35,12 @@ export function BackCamera({isTorchOn, onError, ...props}: Props): ReactElement 
       onError={() => setStatus(current => (current === 'running' ? current : 'failed'))}
     />
   );
+}
+
+/**
+ * An inactive camera is unmounted. A vision-camera session unbinds every other session when it mounts
+ * or unmounts, and `isActive` does not bind one again.
+ */
+export function BackCamera(props: Props): ReactElement | null {
+  return props.isActive ? <ActiveCamera {...props} /> : null;
 }
