@@ -1,6 +1,5 @@
 import {useEffect, useState, type ReactElement} from 'react';
 import type {HardwareSettings, Printout, SimulatedFault} from '../../standIns/printer/Firmware';
-import {renderPrintout} from '../../standIns/printer/renderPrintout';
 import {ChoiceButtons, useObservable, type SectionProps} from './controls';
 import './printerSection.css';
 
@@ -25,7 +24,10 @@ const FAULT_LABELS: Record<SimulatedFault, string> = {
 function Paper({printout}: {printout: Printout}): ReactElement {
   const [imageUrl, setImageUrl] = useState<string>();
   useEffect(() => {
-    renderPrintout(printout).then(setImageUrl);
+    // The ZPL renderer is 9 MB, so it loads on first use.
+    import('../../standIns/printer/renderPrintout')
+      .then(({renderPrintout}) => renderPrintout(printout))
+      .then(setImageUrl);
   }, [printout]);
   return (
     <figure className="paper">

@@ -1,5 +1,6 @@
 import {Buffer} from 'buffer';
 import escape from 'lodash/escape';
+import {ready as zplRenderer} from 'zpl-renderer-js';
 import {createQrPath} from '../../../src/services/printing/paper/qrCode';
 import type {PaperElement, Printout} from './Firmware';
 
@@ -47,8 +48,7 @@ function renderEscPos(elements: PaperElement[], widthDots: number): string {
 }
 
 async function renderZpl(source: string): Promise<string> {
-  // The renderer is 9 MB, so it loads on first use.
-  const {api} = await (await import('zpl-renderer-js')).ready;
+  const {api} = await zplRenderer;
   const [, widthDots, lengthDots] = /\^PW(\d+)\^LL(\d+)/.exec(source) ?? [];
   const png = await api.zplToBase64Async(
     source,
