@@ -4,8 +4,11 @@ import {storedTicketSchema} from '@curbmark/domain/ticket';
 import {createHttpClient} from '../../dev/backend/clients';
 import {ATTENDANT, OFFICER, SUPERVISOR} from '../../dev/seed/testLogins';
 import {SETTINGS, ZONES} from '../../dev/seed/town';
+import {SAMPLE_PHOTO_URI} from '../../dev/standIns/photoPicker';
 import {startFakeServer} from '../fakeServer/startFakeServer';
 import {buildPermit, buildShift, buildTicket} from '../support/builders';
+import {buildChalkMark} from '../support/chalk';
+import {buildReport} from '../support/evidence';
 import {startTestBackend} from '../support/testBackend';
 
 const IMPLEMENTATIONS = [
@@ -113,6 +116,63 @@ describe.each(IMPLEMENTATIONS)('the $name server', ({startServer, requestCode}) 
     });
   });
 
+  it('acknowledges a plate read', async () => {
+    const plateRead = {
+      id: randomUUID(),
+      rawText: 'A8C123',
+      confidence: 0.5,
+      confirmedPlate: 'ABC123',
+      readAt: '2027-01-08T21:30:00.000Z',
+    };
+
+    expect((await officer.post('/plate-reads', plateRead)).data).toMatchObject(plateRead);
+  });
+
+  it('acknowledges a photo', async () => {
+    const id = randomUUID();
+    const form = new FormData();
+    form.append('id', id);
+    form.append('file', await (await fetch(SAMPLE_PHOTO_URI)).blob(), 'photo.jpg');
+
+    expect((await officer.post('/photos', form)).data).toEqual({id});
+  });
+
+  describe('after a pass was admitted', () => {
+    const admission = {code: 'CODE1', deviceId: 'GATE1', usedAt: '2027-01-08T21:20:00.000Z'};
+
+    beforeEach(async () => {
+      const supervisor = await signIn(SUPERVISOR);
+      const eventId = randomUUID();
+      await supervisor.put(`/reference/events/${eventId}`, {
+        name: 'Fair',
+        startsAt: '2027-01-08T00:00:00.000Z',
+        endsAt: '2027-01-10T00:00:00.000Z',
+      });
+      await supervisor.put(`/reference/passes/${randomUUID()}`, {code: 'CODE1', eventId});
+      await officer.post('/passes/use', admission);
+    });
+
+    it('answers another scan with status 409 and the first use', async () => {
+      const response = await officer.post('/passes/use', {...admission, deviceId: 'GATE2'});
+
+      expect(response).toMatchObject({
+        status: 409,
+        data: {result: 'alreadyUsed', usedAt: admission.usedAt, usedByDeviceId: 'GATE1'},
+      });
+    });
+
+    it('lets an earlier offline admission win', async () => {
+      await officer.post('/passes/use', {
+        code: 'CODE1',
+        deviceId: 'GATE2',
+        usedAt: '2027-01-08T21:10:00.000Z',
+        localResult: 'admit',
+      });
+
+      expect((await officer.post('/passes/use', admission)).data.usedByDeviceId).toBe('GATE2');
+    });
+  });
+
   it('names the invalid field of a ticket', async () => {
     const response = await officer.post('/tickets', buildTicket({plate: 'A'}));
 
@@ -148,16 +208,17 @@ describe.each(IMPLEMENTATIONS)('the $name server', ({startServer, requestCode}) 
     expect(data).toMatchObject(expectedFields);
   });
 
-  it.each([['/shifts', 'endedAt', buildShift]])(
-    'lets %s set %s once',
-    async (url, fieldName, buildRecord) => {
-      const record = buildRecord();
-      await officer.post(url, record);
-      await officer.post(url, {...record, [fieldName]: '2027-01-09T00:00:00.000Z'});
+  it.each([
+    ['/shifts', 'endedAt', buildShift],
+    ['/chalks', 'clearedAt', buildChalkMark],
+    ['/reports', 'releasedAt', buildReport],
+  ])('lets %s set %s once', async (url, fieldName, buildRecord) => {
+    const record = buildRecord();
+    await officer.post(url, record);
+    await officer.post(url, {...record, [fieldName]: '2027-01-09T00:00:00.000Z'});
 
-      const {data} = await officer.post(url, {...record, [fieldName]: '2027-01-09T05:00:00.000Z'});
+    const {data} = await officer.post(url, {...record, [fieldName]: '2027-01-09T05:00:00.000Z'});
 
-      expect(data[fieldName]).toBe('2027-01-09T00:00:00.000Z');
-    },
-  );
+    expect(data[fieldName]).toBe('2027-01-09T00:00:00.000Z');
+  });
 });

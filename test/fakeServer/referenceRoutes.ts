@@ -2,6 +2,7 @@ import {REFERENCE_RESOURCES} from '@curbmark/domain/reference';
 import {getVisibleLists, REFERENCE_LIST_NAMES} from '@curbmark/domain/referencePage';
 import {SETTINGS, VIOLATION_CODES, ZONES} from '../../dev/seed/town';
 
+/** Returns a function that lists a resource's records. */
 export function registerReferenceRoutes(server, {clock}) {
   /** The last change of each record, by ID. A change without `record` is a deletion. */
   const changes = new Map();
@@ -49,6 +50,12 @@ export function registerReferenceRoutes(server, {clock}) {
       resetRequired: false,
       serverTime: clock.getCurrentTime(),
       settings: SETTINGS,
+      staleFeeds: [],
     };
   });
+
+  return name =>
+    [...changes.values()]
+      .filter(({resource, record}) => resource === name && record)
+      .map(({record}) => record);
 }

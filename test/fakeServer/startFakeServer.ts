@@ -1,16 +1,19 @@
 import {randomInt, randomUUID} from 'node:crypto';
 import {codeVerificationSchema} from '@curbmark/domain/auth';
 import {chalkMarkSchema} from '@curbmark/domain/chalk';
+import {plateReadSchema} from '@curbmark/domain/plateRead';
 import {reportSchema} from '@curbmark/domain/report';
 import {shiftSchema} from '@curbmark/domain/shift';
 import {ticketSchema} from '@curbmark/domain/ticket';
 import {addDuration, DAY_MS} from '@curbmark/domain/time';
+import multipart from '@fastify/multipart';
 import Fastify from 'fastify';
 import {ZodError} from 'zod';
 import {SCRATCH_START_TIME} from '../../dev/backend/startBackend';
 import {TEST_LOGINS} from '../../dev/seed/testLogins';
 import {createAdjustableClock} from '../../dev/standIns/clock';
 import {addCleanup} from '../support/cleanup';
+import {registerEntryRoutes} from './entryRoutes';
 import {registerFaults} from './faults';
 import {registerReferenceRoutes} from './referenceRoutes';
 
@@ -27,6 +30,7 @@ function getTicketChanges(stored, upload) {
 
 const UPLOAD_ROUTES = {
   '/tickets': [ticketSchema, getTicketChanges],
+  '/plate-reads': [plateReadSchema, () => ({})],
   '/shifts': [shiftSchema, (stored, upload) => ({endedAt: stored.endedAt ?? upload.endedAt})],
   '/chalks': [
     chalkMarkSchema,
@@ -72,6 +76,12 @@ function registerAuthRoutes(server, {clock, signInCodes}) {
 }
 
 function registerUploadRoutes(server, {clock, records}) {
+  server.register(multipart, {attachFieldsToBody: 'keyValues'});
+  server.post('/photos', ({body: {id, file}}) => {
+    records.set(id, records.get(id) ?? file);
+    return {id};
+  });
+
   for (const [url, [schema, getChanges]] of Object.entries(UPLOAD_ROUTES)) {
     server.post(url, request => {
       const upload = schema.parse(request.body);
@@ -108,7 +118,7 @@ export async function startFakeServer() {
   const faults = registerFaults(server);
   registerAuthRoutes(server, state);
   registerUploadRoutes(server, state);
-  registerReferenceRoutes(server, state);
+  registerEntryRoutes(server, registerReferenceRoutes(server, state));
 
   addCleanup(() => server.close());
   return {...state, ...faults, apiUrl: await server.listen({host: '127.0.0.1', port: 0})};
