@@ -6,7 +6,6 @@ import type {StoredTicket} from './ticket';
 import {addCalendarDays, getLocalDate} from './time';
 
 export const PAYMENT_METHODS = ['cash', 'check', 'card', 'other'] as const;
-export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
 
 export const PAYMENT_STATUSES = ['unpaid', 'overdue', 'paid'] as const;
 export type PaymentStatus = (typeof PAYMENT_STATUSES)[number];

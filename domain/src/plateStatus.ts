@@ -54,7 +54,10 @@ export function getSessionPhase(session: ParkingSession, now: Date): Phase {
 }
 
 /** `today` is the date in the operator's time zone. */
-export function getPermitPhase({validFrom, validTo}: Permit, today: string): Phase {
+export function getPermitPhase(
+  {validFrom, validTo}: Pick<Permit, 'validFrom' | 'validTo'>,
+  today: string,
+): Phase {
   if (today < validFrom) {
     return 'upcoming';
   }

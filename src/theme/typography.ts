@@ -1,5 +1,5 @@
 /** Android finds a font by its file name in android/app/src/main/assets/fonts. */
-export const FONTS = {
+const FONTS = {
   regular: 'PlusJakartaSans-Regular',
   medium: 'PlusJakartaSans-Medium',
   semiBold: 'PlusJakartaSans-SemiBold',

@@ -1,7 +1,7 @@
 import {useNavigation, usePreventRemove, type NavigationAction} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ConfirmSheet} from './ConfirmSheet';
+import {DiscardSheet} from './DiscardSheet';
 
 interface Props {
   hasChanges: boolean;
@@ -33,14 +33,8 @@ export function DiscardChangesGuard({hasChanges, onDiscard}: Props): ReactElemen
 
   return (
     backAction && (
-      <ConfirmSheet
-        title={t('common.discard.title')}
-        message={t('common.discard.message')}
-        confirmAction={{
-          label: t('common.discard.confirm'),
-          variant: 'danger',
-          onPress: () => discardChanges(backAction),
-        }}
+      <DiscardSheet
+        onDiscard={() => discardChanges(backAction)}
         cancelLabel={t('common.discard.cancel')}
         onClose={() => setBackAction(null)}
       />

@@ -3,7 +3,7 @@ import type {ChangeTopic} from '../../services/ServiceContext';
 import {callService, localApi} from '../baseApis';
 
 /** A ticket is merged from these three tables. */
-export const TICKET_TAGS: ChangeTopic[] = ['localTickets', 'outbox', 'tickets'];
+const TICKET_TAGS: ChangeTopic[] = ['localTickets', 'outbox', 'tickets'];
 
 export const {useGetTicketQuery, useGetTicketTotalsQuery, useListTicketsQuery} =
   localApi.injectEndpoints({

@@ -8,7 +8,7 @@ import {
   type PlateNotification,
 } from '../notifications/notificationService';
 import {runInBackground} from '../runInBackground';
-import {coalesceCalls} from '../sync/coalesceCalls';
+import {coalesceCalls} from '../coalesceCalls';
 import {CHALK_TIMER_TOPICS} from './chalkService';
 import {listChalkTimers, type ChalkTimer} from './chalkTimers';
 

@@ -19,7 +19,7 @@ export const RESCAN_DELAY_MS = 2000;
 /** How long a verdict shows before another code from the same frame replaces it. */
 export const SHARED_FRAME_DELAY_MS = 1500;
 /** Linear formats have no error correction, so a single frame may be a misread. */
-export const LINEAR_CONFIRMATION_FRAME_COUNT = 3;
+const LINEAR_CONFIRMATION_FRAME_COUNT = 3;
 
 const PRIORITIES = {unknown: 0, otherEvent: 1, thisEvent: 2};
 

@@ -1,6 +1,7 @@
 import type {PassScan, ScanResponse} from '@curbmark/domain/passScan';
+import {applyTimeout} from '../applyTimeout';
 import type {CoreServices} from '../CoreServices';
-import {coalesceCalls} from '../sync/coalesceCalls';
+import {coalesceCalls} from '../coalesceCalls';
 import {postScan} from './scanRequests';
 
 export const VERDICT_TIMEOUT_MS = 1500;
@@ -22,15 +23,6 @@ export function createVerdictRequester({api, clock, networkType}: CoreServices):
     await api.get('/health').catch(() => null);
   });
 
-  function postWithTimeout(scan: PassScan): Promise<ScanResponse | null> {
-    return new Promise(resolve => {
-      const cancelTimer = clock.startTimer(() => resolve(null), VERDICT_TIMEOUT_MS);
-      postScan(api, scan)
-        .then(resolve, () => resolve(null))
-        .finally(cancelTimer);
-    });
-  }
-
   return async scan => {
     if (networkType.getValue() === 'offline') {
       return null;
@@ -39,7 +31,9 @@ export function createVerdictRequester({api, clock, networkType}: CoreServices):
       probeServer();
       return null;
     }
-    const response = await postWithTimeout(scan);
+    const response = await applyTimeout(clock, postScan(api, scan), VERDICT_TIMEOUT_MS).catch(
+      () => null,
+    );
     isServerResponsive = response !== null;
     return response;
   };

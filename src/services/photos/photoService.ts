@@ -1,4 +1,4 @@
-import {fromByteArray} from 'base64-js';
+import {Buffer} from 'buffer';
 import {defineStoredValue} from '../../database/appState';
 import {ServiceError} from '../errors';
 import {generateId} from '../generateId';
@@ -71,7 +71,7 @@ export function createPhotoService({api, capabilities, database}: ServiceContext
             ? new ServiceError('photoNotUploaded', `The server has no photo with id ${photoId}`)
             : error;
         });
-      return `data:${headers['content-type']};base64,${fromByteArray(new Uint8Array(data))}`;
+      return `data:${headers['content-type']};base64,${Buffer.from(data).toString('base64')}`;
     },
   };
 }

@@ -14,6 +14,7 @@ import {
   updatePlateCheck,
   type PlateCheckRecord,
 } from '../../database/plateChecks';
+import {applyTimeout} from '../applyTimeout';
 import type {CoreServices} from '../CoreServices';
 import {ServiceError} from '../errors';
 import {createEmitter, type Emitter} from '../observableValue';
@@ -100,12 +101,9 @@ export function createPlateCheckService(core: CoreServices): PlateCheckService {
 
   /** Resolves to undefined on a failure, and after RECHECK_TIMEOUT_MS. */
   function fetchRecheckRecords(query: PlateQuery): Promise<PlateSnapshot | undefined> {
-    return new Promise(resolve => {
-      const cancelTimer = clock.startTimer(() => resolve(undefined), RECHECK_TIMEOUT_MS);
-      fetchServerRecords(query)
-        .then(resolve, () => resolve(undefined))
-        .finally(cancelTimer);
-    });
+    return applyTimeout(clock, fetchServerRecords(query), RECHECK_TIMEOUT_MS).catch(
+      () => undefined,
+    );
   }
 
   /** In return-to-base mode, the response to the officer's check is hours newer than the lists. */

@@ -4,7 +4,7 @@ import {defineStoredValue} from '../../database/appState';
 import type {Language} from '../../i18n/createI18n';
 import {createObservable, type ReadonlyObservable} from '../observableValue';
 import type {ServiceContext} from '../ServiceContext';
-import {coalesceCalls} from '../sync/coalesceCalls';
+import {coalesceCalls} from '../coalesceCalls';
 import {composeTestPage} from './paper/composeTestPage';
 import type {PaperBlock} from './paper/paperLayout';
 import {isSameEndpoint, type PrinterConfig} from './printerConfig';

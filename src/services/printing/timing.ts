@@ -1,4 +1,5 @@
 import type {Clock} from '../../capabilities/Clock';
+import {applyTimeout} from '../applyTimeout';
 
 /** For a native call that does not wait for the printer to connect or to print. */
 export const NATIVE_CALL_TIMEOUT_MS = 5000;
@@ -7,19 +8,11 @@ export function waitForDuration(clock: Clock, durationMs: number): Promise<void>
   return new Promise(resolve => clock.startTimer(resolve, durationMs));
 }
 
-/** Rejects if `promise` has not settled after `timeoutMs`. */
-export function applyTimeout<Result>(
+export function applyNativeCallTimeout<Result>(
   clock: Clock,
-  promise: Promise<Result>,
-  timeoutMs = NATIVE_CALL_TIMEOUT_MS,
+  call: Promise<Result>,
 ): Promise<Result> {
-  return new Promise((resolve, reject) => {
-    const cancelTimer = clock.startTimer(
-      () => reject(new Error(`The printer call timed out after ${timeoutMs} ms`)),
-      timeoutMs,
-    );
-    promise.then(resolve, reject).finally(cancelTimer);
-  });
+  return applyTimeout(clock, call, NATIVE_CALL_TIMEOUT_MS);
 }
 
 /**

@@ -4,7 +4,7 @@ import {deleteSyncedRecords, listReferencedPhotoIds} from '../../database/retent
 import type {CoreServices} from '../CoreServices';
 import {getPhotoFileName} from '../photos/getPhotoFileName';
 import {runInBackground} from '../runInBackground';
-import {coalesceCalls} from '../sync/coalesceCalls';
+import {coalesceCalls} from '../coalesceCalls';
 
 export interface RetentionService {
   /**

@@ -8,7 +8,7 @@ import {
   type OutboxRow,
 } from '../../database/outbox';
 import type {ServiceContext} from '../ServiceContext';
-import {coalesceCalls} from './coalesceCalls';
+import {coalesceCalls} from '../coalesceCalls';
 import {evaluateFailure} from './retryPolicy';
 import {UPLOAD_HANDLERS, type UploadQueue} from './uploadHandlers';
 

@@ -11,7 +11,7 @@ import {createObservable, type ReadonlyObservable} from '../observableValue';
 import type {ReferenceService} from '../reference/referenceService';
 import type {ChangeTopic, ServiceContext} from '../ServiceContext';
 import type {ShiftStore} from '../shifts/shiftStore';
-import {coalesceCalls} from './coalesceCalls';
+import {coalesceCalls} from '../coalesceCalls';
 import {startLiveUpdates} from './liveUpdates';
 import {createOutboxUploader} from './outboxUploader';
 import {getSyncPolicy, type SyncPolicy} from './syncPolicy';

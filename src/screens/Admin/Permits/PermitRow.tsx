@@ -1,3 +1,4 @@
+import {getPermitPhase} from '@curbmark/domain/plateStatus';
 import type {Permit} from '@curbmark/domain/reference';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -13,7 +14,7 @@ const MAX_NAMED_ZONES = 2;
 
 const VALIDITY_PILLS = {
   upcoming: {tone: 'accent', icon: 'clock-outline'},
-  valid: {tone: 'success', icon: 'check-circle'},
+  active: {tone: 'success', icon: 'check-circle'},
   expired: {tone: 'neutral', icon: 'calendar-remove'},
 } as const;
 
@@ -22,20 +23,11 @@ interface Props {
   onPress?(): void;
 }
 
-function getValidity(
-  {validFrom, validTo}: Props['permit'],
-  today: string,
-): keyof typeof VALIDITY_PILLS {
-  if (today < validFrom) {
-    return 'upcoming';
-  }
-  return today <= validTo ? 'valid' : 'expired';
-}
-
 export function PermitRow({permit, onPress}: Props): ReactElement {
   const {t} = useTranslation();
   const {formatDate} = useFormatter();
-  const validity = getValidity(permit, useToday());
+  const phase = getPermitPhase(permit, useToday());
+  const validity = phase === 'obsolete' ? 'expired' : phase;
   const {data: zones} = useListZonesQuery();
   const zoneNames = zones?.filter(({id}) => permit.zoneIds.includes(id)).map(({name}) => name);
   const zoneText =

@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {Banner} from '../../../components/Banner';
 import {Button} from '../../../components/Button';
 import {FieldRow} from '../../../components/fields/FieldRow';
-import {ConfirmSheet} from '../../../components/sheets/ConfirmSheet';
+import {DiscardSheet} from '../../../components/sheets/DiscardSheet';
 import {useFormatter} from '../../../context/LocaleContext';
 import {useServices} from '../../../context/ServicesContext';
 import type {Draft} from '../../../database/drafts';
@@ -64,14 +64,8 @@ export function DraftBanner(): ReactElement | null {
         <Button label={t('evidence.draft.continue')} onPress={() => openDraft(draft)} />
       </FieldRow>
       {isDiscardSheetOpen && (
-        <ConfirmSheet
-          title={t('common.discard.title')}
-          message={t('common.discard.message')}
-          confirmAction={{
-            label: t('common.discard.confirm'),
-            variant: 'danger',
-            onPress: () => discardDraft(draft.values.id),
-          }}
+        <DiscardSheet
+          onDiscard={() => discardDraft(draft.values.id)}
           onClose={() => setIsDiscardSheetOpen(false)}
         />
       )}

@@ -1,6 +1,7 @@
 import type {ChalkObservation} from '@curbmark/domain/chalk';
+import {calculateDueDate} from '@curbmark/domain/payment';
 import type {IssueContext, Ticket} from '@curbmark/domain/ticket';
-import {addCalendarDays, getLocalDate} from '@curbmark/domain/time';
+import {getLocalDate} from '@curbmark/domain/time';
 import type {TFunction} from 'i18next';
 import {createI18n, type Language} from '../../../i18n/createI18n';
 import {createFormatter, type Formatter} from '../../../i18n/formatter';
@@ -58,11 +59,12 @@ function composeViolation(
   ticket: PrintableTicket,
   {t, formatAmount, formatDate}: Locale,
 ): PaperBlock[] {
-  const {currency, paymentDueDays, timeZone} = ticket.issueContext.settings;
+  const {settings} = ticket.issueContext;
   const symbolAmount = formatAmount(ticket.fineAmount);
-  const amount = isInCodePage(symbolAmount) ? symbolAmount : `${ticket.fineAmount} ${currency}`;
-  const dueDate =
-    ticket.dueDate ?? addCalendarDays(getLocalDate(ticket.issuedAt, timeZone), paymentDueDays);
+  const amount = isInCodePage(symbolAmount)
+    ? symbolAmount
+    : `${ticket.fineAmount} ${settings.currency}`;
+  const dueDate = ticket.dueDate ?? calculateDueDate(ticket.issuedAt, settings);
   return [
     RULE,
     createHeading(`${ticket.violationCode} ${ticket.violationDescription}`, 'bold'),

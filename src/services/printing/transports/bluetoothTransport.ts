@@ -1,7 +1,8 @@
 import type {DeviceCapabilities} from '../../../capabilities/DeviceCapabilities';
+import {applyTimeout} from '../../applyTimeout';
 import type {PrinterConfig, PrinterLanguage} from '../printerConfig';
 import {PrinterError, type BluetoothFault} from '../printerStatus';
-import {applyTimeout} from '../timing';
+import {applyNativeCallTimeout} from '../timing';
 import {createEscPosProtocol} from './escPosStatus';
 import type {PrinterTransport, StatusProtocol} from './PrinterTransport';
 import {createSerialPort, type SerialPort} from './serialPort';
@@ -33,7 +34,9 @@ export function createBluetoothTransport(
     if (!(await permissions.hasPermission('bluetooth'))) {
       return 'permissionDenied';
     }
-    return (await applyTimeout(clock, bluetoothSerial.isEnabled())) ? null : 'bluetoothOff';
+    return (await applyNativeCallTimeout(clock, bluetoothSerial.isEnabled()))
+      ? null
+      : 'bluetoothOff';
   }
 
   async function openPort(address: string): Promise<SerialPort> {
@@ -74,7 +77,9 @@ export function createBluetoothTransport(
         return [];
       }
       // Printers report unreliable Bluetooth device classes, so every paired device is listed.
-      return (await applyTimeout(clock, bluetoothSerial.listPairedDevices())).map(suggestConfig);
+      return (await applyNativeCallTimeout(clock, bluetoothSerial.listPairedDevices())).map(
+        suggestConfig,
+      );
     },
     async openConnection(config) {
       const port = await openPort(config.id);

@@ -1,6 +1,6 @@
 import {Buffer} from 'buffer';
 import type {DeviceCapabilities} from '../../../capabilities/DeviceCapabilities';
-import {applyTimeout, pollForResult, waitForDuration} from '../timing';
+import {applyNativeCallTimeout, pollForResult, waitForDuration} from '../timing';
 
 // 5 KB/s. Many low-cost printers have a small buffer and no flow control.
 const CHUNK_BYTE_COUNT = 256;
@@ -35,7 +35,7 @@ export function createSerialPort(
         await waitForDuration(clock, CHUNK_INTERVAL_MS);
       }
       const chunk = bytes.slice(offset, offset + CHUNK_BYTE_COUNT);
-      await applyTimeout(clock, bluetoothSerial.writeBytes(address, chunk));
+      await applyNativeCallTimeout(clock, bluetoothSerial.writeBytes(address, chunk));
     }
   }
 
@@ -44,7 +44,7 @@ export function createSerialPort(
   }
 
   async function readInput(): Promise<string> {
-    const bytes = await applyTimeout(clock, bluetoothSerial.readBytes(address));
+    const bytes = await applyNativeCallTimeout(clock, bluetoothSerial.readBytes(address));
     return Buffer.from(bytes).toString('latin1');
   }
 
@@ -63,7 +63,7 @@ export function createSerialPort(
       });
     },
     closePort: () =>
-      applyTimeout(clock, bluetoothSerial.disconnectDevice(address)).then(
+      applyNativeCallTimeout(clock, bluetoothSerial.disconnectDevice(address)).then(
         () => waitForDuration(clock, CLOSE_DELAY_MS),
         // The socket was already closed.
         () => {},

@@ -1,7 +1,8 @@
 import type {DeviceCapabilities} from '../../../capabilities/DeviceCapabilities';
+import {applyTimeout} from '../../applyTimeout';
 import {DEFAULT_PRINT_FORMAT} from '../printerConfig';
 import type {PrinterStatus} from '../printerStatus';
-import {applyTimeout, NATIVE_CALL_TIMEOUT_MS, pollForResult} from '../timing';
+import {applyNativeCallTimeout, NATIVE_CALL_TIMEOUT_MS, pollForResult} from '../timing';
 import type {PrinterTransport} from './PrinterTransport';
 
 /** The service may answer a write only after it has printed the data. */
@@ -29,11 +30,11 @@ export function createSunmiTransport({
   /** Binds the service on first use, and again after Android has restarted it. */
   async function readStateCode(): Promise<number> {
     try {
-      return await applyTimeout(clock, sunmiPrinter.getStateCode());
+      return await applyNativeCallTimeout(clock, sunmiPrinter.getStateCode());
     } catch {
       // A printer fault can fail this call too, so only the next read shows whether it bound.
-      await applyTimeout(clock, sunmiPrinter.bindService()).catch(() => {});
-      return applyTimeout(clock, sunmiPrinter.getStateCode());
+      await applyNativeCallTimeout(clock, sunmiPrinter.bindService()).catch(() => {});
+      return applyNativeCallTimeout(clock, sunmiPrinter.getStateCode());
     }
   }
 
@@ -50,7 +51,7 @@ export function createSunmiTransport({
         return [];
       }
       // Older versions of the service cannot report the width.
-      const widthDots = await applyTimeout(clock, sunmiPrinter.getPaperWidthDots()).catch(
+      const widthDots = await applyNativeCallTimeout(clock, sunmiPrinter.getPaperWidthDots()).catch(
         () => null,
       );
       return [
