@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {createUserClient} from '../../dev/backend/clients';
 import {OFFICER, SUPERVISOR} from '../../dev/seed/testLogins';
 import {DOWNTOWN, EXPIRED_METER} from '../../dev/seed/town';
+import {DELETION_BATCH_SIZE} from '../../server/src/database/batchDeletion';
 import {buildPermit, buildScofflawEntry, buildTicket} from '../support/builders';
 import {startTestBackend} from '../support/testBackend';
 
@@ -137,4 +138,21 @@ it('keeps a ticket whole when its violation code and its zone are deleted', asyn
 
   expect(review.zoneName).toBe(DOWNTOWN.name);
   expect((await client.get(`/tickets/${ticket.id}/review`)).data).toEqual(review);
+});
+
+it("deletes a large event's passes and no other event's", async () => {
+  const {client, insertRecords} = await startAdminBackend();
+  const [largeEvent, otherEvent] = [1, 2].map(buildEvent);
+  await insertRecords('events', [largeEvent, otherEvent]);
+  for (const [{id}, count] of [
+    [largeEvent, DELETION_BATCH_SIZE],
+    [largeEvent, 1],
+    [otherEvent, 1],
+  ]) {
+    await client.post(`/events/${id}/passes`, {count});
+  }
+
+  await client.delete(`/reference/events/${largeEvent.id}`);
+
+  expect(await listAllPages(client, 'passes')).toMatchObject([{eventId: otherEvent.id}]);
 });

@@ -3,10 +3,8 @@ import {addDuration, DAY_MS, HOUR_MS, MINUTE_MS} from '@curbmark/domain/time';
 import {createApiKeyClient, createHttpClient, createUserClient} from '../../dev/backend/clients';
 import {OFFICER, SUPERVISOR} from '../../dev/seed/testLogins';
 import {STATION_LOT} from '../../dev/seed/town';
-import {
-  deleteExpiredRecords,
-  RETENTION_BATCH_SIZE,
-} from '../../server/src/retention/deleteExpiredRecords';
+import {DELETION_BATCH_SIZE} from '../../server/src/database/batchDeletion';
+import {deleteExpiredRecords} from '../../server/src/retention/deleteExpiredRecords';
 import {startRetentionJob} from '../../server/src/retention/retentionJob';
 import {addCleanup} from '../support/cleanup';
 import {startTestBackend} from '../support/testBackend';
@@ -66,7 +64,7 @@ it('applies the retention period of the settings', async () => {
 
 it('deletes several batches when two runs overlap', async () => {
   const backend = await startTestBackend();
-  await insertPlateReads(backend, [1, ...Array(4 * RETENTION_BATCH_SIZE + 1).fill(31)]);
+  await insertPlateReads(backend, [1, ...Array(4 * DELETION_BATCH_SIZE + 1).fill(31)]);
 
   await Promise.all([runRetention(backend), runRetention(backend)]);
 

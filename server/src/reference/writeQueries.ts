@@ -11,7 +11,9 @@ import {
   zoneSchema,
   type ReferenceResource,
 } from '@curbmark/domain/reference';
+import {sql} from 'kysely';
 import type {z} from 'zod';
+import {createBatchDeletion, repeatDeletion} from '../database/batchDeletion';
 import {isForeignKeyViolation, isUniqueViolation} from '../database/constraintErrors';
 import type {Database} from '../database/schema';
 import {HttpError} from '../http/errors';
@@ -60,5 +62,11 @@ export async function deleteReferenceRecord(
   resource: ReferenceResource,
   id: string,
 ): Promise<void> {
+  if (resource === 'events') {
+    // One cascade over a large event would hold the reference lock for seconds.
+    for (const table of ['passes', 'passScans'] as const) {
+      await repeatDeletion(database, createBatchDeletion(table, sql`event_id = ${id}`));
+    }
+  }
   await database.deleteFrom(REFERENCE_RESOURCES[resource]).where('id', '=', id).execute();
 }

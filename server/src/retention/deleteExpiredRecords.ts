@@ -2,24 +2,11 @@ import {RUNNING_SESSION_LIMIT_MS} from '@curbmark/domain/plateStatus';
 import type {Settings} from '@curbmark/domain/settings';
 import {addDuration, DAY_MS, HOUR_MS} from '@curbmark/domain/time';
 import {sql, type RawBuilder} from 'kysely';
-import type {Database, Tables} from '../database/schema';
+import {createBatchDeletion, repeatDeletion} from '../database/batchDeletion';
+import type {Database} from '../database/schema';
 import {getSettings} from '../settings/queries';
 
-export const RETENTION_BATCH_SIZE = 1000;
 const TOMBSTONE_RETENTION_DAYS = 90;
-
-/**
- * `skip locked` lets several instances delete at once. On a versioned table the statement trigger
- * takes the reference lock before the subquery locks a row, which is the order that writers use.
- */
-function createBatchDeletion(
-  table: keyof Tables,
-  condition: RawBuilder<unknown>,
-): RawBuilder<unknown> {
-  return sql`delete from ${sql.table(table)} where ctid = any(array(
-    select ctid from ${sql.table(table)} where ${condition}
-    limit ${RETENTION_BATCH_SIZE} for update skip locked))`;
-}
 
 /** One statement, so that no download sees the deletion without the new `pruned_version`. */
 function createTombstoneDeletion(cutoff: string): RawBuilder<unknown> {
@@ -56,10 +43,6 @@ export async function deleteExpiredRecords(
   signal?: AbortSignal,
 ): Promise<void> {
   for (const deletion of listDeletions(await getSettings(database), now)) {
-    let hasMore = true;
-    while (hasMore && !signal?.aborted) {
-      const {numAffectedRows} = await deletion.execute(database);
-      hasMore = Boolean(numAffectedRows);
-    }
+    await repeatDeletion(database, deletion, signal);
   }
 }
