@@ -16,17 +16,18 @@ const LARGE_VIEWPORT = {width: 412, height: 860};
 
 /** The last variant is the one in which a scenario runs. */
 const VARIANTS = [
-  {viewport: SMALL_VIEWPORT, colorScheme: 'light'},
-  {viewport: SMALL_VIEWPORT, colorScheme: 'dark'},
-  {viewport: LARGE_VIEWPORT, colorScheme: 'dark'},
-  {viewport: LARGE_VIEWPORT, colorScheme: 'light'},
+  {viewport: SMALL_VIEWPORT, colorScheme: 'dark', language: 'es'},
+  {viewport: SMALL_VIEWPORT, colorScheme: 'light', language: 'en'},
+  {viewport: LARGE_VIEWPORT, colorScheme: 'dark', language: 'en'},
+  {viewport: LARGE_VIEWPORT, colorScheme: 'light', language: 'en'},
 ] as const;
 
-/** Writes one image that shows the current screen in both themes at both widths. */
+/** Writes one image that shows the current screen in both themes, widths and languages. */
 export async function captureVariants(page: Page, outputPath: string): Promise<void> {
   const images = [];
   let left = MARGIN;
-  for (const {viewport, colorScheme} of VARIANTS) {
+  for (const {viewport, colorScheme, language} of VARIANTS) {
+    await page.evaluate(languageCode => window.setSystemLanguage(languageCode), language);
     await page.setViewportSize(viewport);
     await page.emulateMedia({colorScheme});
     await page.waitForTimeout(LAYOUT_DELAY_MS);
