@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
+import type {SyncSummaryOptions} from '../hooks/useSyncSummary';
 import {SIZES} from '../theme/sizes';
 import {COMPACT_FONT_SCALE} from '../theme/typography';
 import {AppText} from './AppText';
@@ -9,7 +10,7 @@ import {Row} from './Row';
 import {SyncBadge} from './SyncBadge';
 import {Touchable} from './Touchable';
 
-interface Props {
+interface Props extends SyncSummaryOptions {
   title: string;
   subtitle: string;
   /** Makes the title a picker. `hint` tells TalkBack what it opens. */
@@ -17,7 +18,7 @@ interface Props {
 }
 
 /** The header of a tab. */
-export function HomeHeader({title, subtitle, titleAction}: Props): ReactElement {
+export function HomeHeader({title, subtitle, titleAction, isConnectionShown}: Props): ReactElement {
   const titles = (
     <>
       <Row gap={0}>
@@ -51,7 +52,7 @@ export function HomeHeader({title, subtitle, titleAction}: Props): ReactElement 
       ) : (
         <View style={styles.titles}>{titles}</View>
       )}
-      <SyncBadge />
+      <SyncBadge isConnectionShown={isConnectionShown} />
       <PrinterIndicator />
     </Row>
   );

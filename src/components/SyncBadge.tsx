@@ -2,15 +2,15 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {useSyncSummary} from '../hooks/useSyncSummary';
+import {useSyncSummary, type SyncSummaryOptions} from '../hooks/useSyncSummary';
 import {SIZES} from '../theme/sizes';
 import {StatusPill} from './StatusPill';
 import {Touchable} from './Touchable';
 
-export function SyncBadge(): ReactElement | null {
+export function SyncBadge(options: SyncSummaryOptions): ReactElement | null {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const summary = useSyncSummary();
+  const summary = useSyncSummary(options);
   if (!summary) {
     return null;
   }

@@ -4,11 +4,18 @@ import {useGetOutboxCountsQuery} from '../redux/endpoints/syncEndpoints';
 import {selectIsOnline} from '../redux/slices/syncSlice';
 import {useAppSelector} from './useAppSelector';
 
+export interface SyncSummaryOptions {
+  /** Says "Live" instead of "Synced" while the socket is connected. */
+  isConnectionShown?: boolean;
+}
+
 /** The most important fact about sync, or null while the outbox is being counted. */
-export function useSyncSummary(): StatusPillProps | null {
+export function useSyncSummary({
+  isConnectionShown,
+}: SyncSummaryOptions = {}): StatusPillProps | null {
   const {t} = useTranslation();
   const isOnline = useAppSelector(selectIsOnline);
-  const hasDownloadFailed = useAppSelector(state => state.sync.status.downloadFailure !== null);
+  const {downloadFailure, isSocketConnected} = useAppSelector(state => state.sync.status);
   const {data: counts} = useGetOutboxCountsQuery();
 
   if (!counts) {
@@ -23,8 +30,11 @@ export function useSyncSummary(): StatusPillProps | null {
   if (!isOnline) {
     return {label: t('sync.offline'), tone: 'neutral', icon: 'cloud-off-outline'};
   }
-  if (hasDownloadFailed) {
+  if (downloadFailure) {
     return {label: t('sync.notUpdated'), tone: 'warning', icon: 'cloud-alert'};
+  }
+  if (isConnectionShown && isSocketConnected) {
+    return {label: t('sync.live'), tone: 'success', icon: 'access-point'};
   }
   return {label: t('sync.states.synced'), tone: 'success', icon: 'cloud-check'};
 }

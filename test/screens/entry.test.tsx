@@ -189,3 +189,9 @@ describe('with the camera denied', () => {
     expect(await findResult('Admit')).toBeOnTheScreen();
   });
 });
+
+it('shows Live while the gate is connected to the other gates', async () => {
+  await renderGate();
+
+  expect(await screen.findByLabelText('Sync Status: Live')).toBeOnTheScreen();
+});

@@ -4,7 +4,7 @@ import {seedGateActivity} from '../../dev/seed/seedEvents';
 import {SUPERVISOR} from '../../dev/seed/testLogins';
 import {startEntryBackend} from '../support/entry';
 import {renderApp} from '../support/renderApp';
-import {fillField, openTab, pressButton} from '../support/screenActions';
+import {fillField, openTab, pressButton, toggleSwitch} from '../support/screenActions';
 
 let backend;
 let device;
@@ -126,7 +126,7 @@ describe('a pass', () => {
   it('is revoked in its form', async () => {
     await openPass('CODE1');
     await pressButton('Edit');
-    await pressButton(/Gates refuse/);
+    await toggleSwitch('Revoked');
 
     await pressButton('Save');
 

@@ -1,8 +1,8 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {createUserClient} from '../../dev/backend/clients';
 import {OFFICER, SUPERVISOR} from '../../dev/seed/testLogins';
 import {renderApp} from '../support/renderApp';
-import {fillField, pressButton, selectOption} from '../support/screenActions';
+import {fillField, pressButton, selectOption, toggleSwitch} from '../support/screenActions';
 
 let backend;
 
@@ -26,7 +26,7 @@ it('lists a person after they are added', async () => {
 
 it('says why the last supervisor cannot be deactivated', async () => {
   await pressButton(/Helen Cho/);
-  fireEvent.press(await screen.findByRole('switch', {name: 'Active'}));
+  await toggleSwitch('Active');
 
   await pressButton('Save');
 

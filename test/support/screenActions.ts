@@ -11,6 +11,10 @@ export async function selectOption(name) {
   fireEvent.press((await screen.findAllByRole('radio', {name})).at(-1));
 }
 
+export async function toggleSwitch(name) {
+  fireEvent.press(await screen.findByRole('switch', {name}));
+}
+
 export async function fillField(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }

@@ -50,6 +50,7 @@ export function EntryScreen(): ReactElement {
           <HomeHeader
             title={event.name}
             subtitle={formatSchedule(event)}
+            isConnectionShown
             titleAction={{hint: t('entry.chooseEvent'), onPress: () => setIsChoosingEvent(true)}}
           />
         ) : (
