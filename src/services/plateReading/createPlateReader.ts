@@ -5,39 +5,16 @@ import type {Frame} from '../../capabilities/Frame';
 import type {InferenceRuntime, Model} from '../../capabilities/InferenceRuntime';
 import type {PlateReader} from '../../capabilities/PlateReader';
 import {locateLines} from './locateLines';
-import {createReading, mergeReadings} from './plateText';
-import {recognizeText} from './recognizeText';
-import {getLineRegion, scoreLine, type TextLine} from './textLines';
+import {readLine} from './readLine';
+import {scoreLine} from './textLines';
 
-export const DETECTOR_FILE_NAME = 'ch_PP-OCRv4_det_infer.onnx';
+const DETECTOR_FILE_NAME = 'ch_PP-OCRv4_det_infer.onnx';
 const RECOGNIZER_FILE_NAME = 'ch_PP-OCRv4_rec_infer.onnx';
 
-/**
- * Each line is read once per view. A wide crop keeps the end characters, a tall one allows for an
- * underestimated height, and a tight, squeezed one leaves no room to read a logo as a character.
- */
-const LINE_VIEWS = [
-  {margins: {x: 3.5, y: 1.6}, widthScale: 1},
-  {margins: {x: 3, y: 2}, widthScale: 1},
-  {margins: {x: 1.6, y: 1.7}, widthScale: 0.8},
-];
 const MAX_LINE_COUNT = 3;
 const MAX_CANDIDATE_COUNT = 3;
 /** Text that scores below this fraction of a plate number's line is its slogan or a sticker. */
 const MIN_RELATIVE_LINE_SCORE = 0.6;
-
-async function readLine(
-  recognizer: Model,
-  frame: Frame,
-  line: TextLine,
-): Promise<PlateCandidate[]> {
-  const readings = [];
-  for (const {margins, widthScale} of LINE_VIEWS) {
-    const lineFrame = await frame.cropFrame(getLineRegion(line, margins, frame));
-    readings.push(createReading(await recognizeText(recognizer, lineFrame, widthScale)));
-  }
-  return mergeReadings(readings);
-}
 
 async function readFrame(
   detector: Model,

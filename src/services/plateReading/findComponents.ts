@@ -1,4 +1,5 @@
 import type {Size} from '../../capabilities/Frame';
+import {findConnectedPixels} from './findConnectedPixels';
 
 /** The rectangle that has the same centroid and second moments as a set of connected pixels. */
 export interface Component extends Size {
@@ -10,35 +11,6 @@ export interface Component extends Size {
 }
 
 const MIN_PIXEL_PROBABILITY = 0.3;
-
-/** Returns the indexes of the 4-connected pixels at `startIndex`, and marks them in `isVisited`. */
-function collectPixels(
-  probabilities: Float32Array,
-  width: number,
-  isVisited: Uint8Array,
-  startIndex: number,
-): number[] {
-  const indexes: number[] = [];
-  function visitPixel(index: number): void {
-    if (!isVisited[index] && (probabilities[index] ?? 0) > MIN_PIXEL_PROBABILITY) {
-      isVisited[index] = 1;
-      indexes.push(index);
-    }
-  }
-
-  visitPixel(startIndex);
-  for (const index of indexes) {
-    visitPixel(index - width);
-    visitPixel(index + width);
-    if (index % width > 0) {
-      visitPixel(index - 1);
-    }
-    if (index % width < width - 1) {
-      visitPixel(index + 1);
-    }
-  }
-  return indexes;
-}
 
 function fitRectangle(probabilities: Float32Array, width: number, indexes: number[]): Component {
   const sums = {x: 0, y: 0, xx: 0, xy: 0, yy: 0, probability: 0};
@@ -72,13 +44,7 @@ function fitRectangle(probabilities: Float32Array, width: number, indexes: numbe
 
 /** Finds the connected areas of a row-major probability map. */
 export function findComponents(probabilities: Float32Array, width: number): Component[] {
-  const isVisited = new Uint8Array(probabilities.length);
-  const components = [];
-  for (let index = 0, end = probabilities.length; index < end; index++) {
-    if ((probabilities[index] ?? 0) > MIN_PIXEL_PROBABILITY && !isVisited[index]) {
-      const indexes = collectPixels(probabilities, width, isVisited, index);
-      components.push(fitRectangle(probabilities, width, indexes));
-    }
-  }
-  return components;
+  return findConnectedPixels(probabilities, width, MIN_PIXEL_PROBABILITY).map(indexes =>
+    fitRectangle(probabilities, width, indexes),
+  );
 }

@@ -1,20 +1,20 @@
-import type {Frame} from '../../capabilities/Frame';
+import type {Frame, Region, Size} from '../../capabilities/Frame';
 import type {Model} from '../../capabilities/InferenceRuntime';
 import {detectText} from './detectText';
 import type {Component} from './findComponents';
-import {
-  estimateTiltDegrees,
-  getLineRegion,
-  groupLines,
-  type Margins,
-  type TextLine,
-} from './textLines';
+import {expandRegion} from './regions';
+import {estimateTiltDegrees, groupLines, type TextLine} from './textLines';
 
 /** Plate numbers are large text, so a small input finds them and keeps per-pixel work low. */
 const DETECTOR_PIXEL_COUNT = 256 * 128;
-/** A line narrower than this fraction of the frame is detected again from a closer crop. */
-const MIN_LINE_WIDTH_FRACTION = 0.35;
-const CLOSER_CROP_MARGINS: Margins = {x: 12, y: 7};
+/** A closer crop is at least this wide, in multiples of the line's core width and text height. */
+const CROP_WIDTH_PER_CORE_WIDTH = 1.7;
+const CROP_WIDTH_PER_TEXT_HEIGHT = 6;
+/** Keeps the plate number in the crop when the line is only a state name or a sticker. */
+const MIN_CROP_WIDTH_FRACTION = 0.6;
+/** A wider crop does not justify another detector run. */
+const MAX_CROP_WIDTH_FRACTION = 0.8;
+const CROP_ASPECT_RATIO = 1.6;
 const MAX_UNCORRECTED_TILT_DEGREES = 4;
 
 interface Detection {
@@ -29,6 +29,20 @@ export interface LocatedLines {
   lines: TextLine[];
 }
 
+/** Returns undefined when the plate around `line` already fills most of the frame. */
+function getCloserRegion({core, textHeight}: TextLine, frameSize: Size): Region | undefined {
+  const width = Math.max(
+    CROP_WIDTH_PER_CORE_WIDTH * core.width,
+    CROP_WIDTH_PER_TEXT_HEIGHT * textHeight,
+    MIN_CROP_WIDTH_FRACTION * frameSize.width,
+  );
+  if (width >= MAX_CROP_WIDTH_FRACTION * frameSize.width) {
+    return undefined;
+  }
+  const margins = {x: (width - core.width) / 2, y: (width / CROP_ASPECT_RATIO - core.height) / 2};
+  return expandRegion(core, margins, frameSize);
+}
+
 export async function locateLines(detector: Model, sourceFrame: Frame): Promise<LocatedLines> {
   async function runDetection(frame: Frame): Promise<Detection> {
     return {frame, boxes: await detectText(detector, frame, DETECTOR_PIXEL_COUNT)};
@@ -37,8 +51,8 @@ export async function locateLines(detector: Model, sourceFrame: Frame): Promise<
   let detection = await runDetection(sourceFrame);
 
   const [firstLine] = groupLines(detection.boxes);
-  if (firstLine && firstLine.core.width < MIN_LINE_WIDTH_FRACTION * sourceFrame.width) {
-    const region = getLineRegion(firstLine, CLOSER_CROP_MARGINS, sourceFrame);
+  const region = firstLine && getCloserRegion(firstLine, sourceFrame);
+  if (region) {
     detection = await runDetection(await sourceFrame.cropFrame(region));
   }
 

@@ -50,3 +50,12 @@ it('drops a misreading of a state name that another reading identifies', () => {
 
   expect(candidates).toEqual([]);
 });
+
+it('prefers the reading that has the expected length', () => {
+  const readings = [
+    {rawText: 'BC123', confidence: 1},
+    {rawText: 'ABC123', confidence: 0.9},
+  ];
+
+  expect(mergeReadings(readings, 6)[0].rawText).toBe('ABC123');
+});

@@ -10,6 +10,9 @@ const STATE_WORDS = new Set(
   Object.values(STATE_NAMES).map(name => name.toUpperCase().replace(/[^A-Z]/g, '')),
 );
 
+/** The factor that favours a reading with as many characters as the segmentation counted. */
+const EXPECTED_LENGTH_WEIGHT = 2;
+
 /** The confidence is that of the least certain character; a mean would hide one wrong character. */
 export function createReading(characters: RecognizedCharacter[]): PlateCandidate {
   return {
@@ -20,19 +23,25 @@ export function createReading(characters: RecognizedCharacter[]): PlateCandidate
 
 /**
  * Returns the plate numbers among several readings of one line, the most confident first. When
- * readings disagree, each confidence is multiplied by its share of their sum.
+ * readings disagree, each confidence is multiplied by its weighted share of their sum.
  */
-export function mergeReadings(readings: PlateCandidate[]): PlateCandidate[] {
+export function mergeReadings(readings: PlateCandidate[], expectedLength = 0): PlateCandidate[] {
+  function getWeight({rawText, confidence}: PlateCandidate): number {
+    return rawText.length === expectedLength ? EXPECTED_LENGTH_WEIGHT * confidence : confidence;
+  }
+
   // One reading identifies a state name; the others are then misreadings of it.
   if (readings.some(({rawText}) => STATE_WORDS.has(rawText))) {
     return [];
   }
   const distinctReadings = uniqBy(orderBy(readings, 'confidence', 'desc'), 'rawText');
-  const confidenceSum = sumBy(distinctReadings, 'confidence');
-  return distinctReadings
+  const totalWeight = sumBy(distinctReadings, getWeight);
+  // Most slogans exceed a plate number's 8 characters, so they need no list.
+  const candidates = distinctReadings
     .filter(({rawText}) => plateSchema.safeParse(rawText).success)
-    .map(({rawText, confidence}) => ({
-      rawText,
-      confidence: confidence * (confidence / confidenceSum),
+    .map(reading => ({
+      ...reading,
+      confidence: reading.confidence * (getWeight(reading) / totalWeight),
     }));
+  return orderBy(candidates, 'confidence', 'desc');
 }

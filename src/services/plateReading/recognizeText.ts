@@ -2,11 +2,17 @@ import clamp from 'lodash/clamp';
 import type {Frame} from '../../capabilities/Frame';
 import type {Model, Tensor} from '../../capabilities/InferenceRuntime';
 import {CHARACTER_CLASSES} from './characterClasses';
-import {createInputTensor} from './createInputTensor';
+import {createGrayInputTensor, createInputTensor} from './createInputTensor';
 
 export interface RecognizedCharacter {
   character: string;
   probability: number;
+}
+
+export interface RecognitionOptions {
+  /** Stretches the text horizontally by this factor. */
+  widthScale?: number;
+  isGray?: boolean;
 }
 
 const INPUT_HEIGHT = 48;
@@ -50,15 +56,16 @@ export function decodeCharacters({data, dims}: Tensor): RecognizedCharacter[] {
   return characters.filter(({probability}) => probability >= MIN_CHARACTER_PROBABILITY);
 }
 
-/** Reads the letters and digits of a frame that holds one line of text, squeezed by `widthScale`. */
+/** Reads the letters and digits of a frame that holds one line of text. */
 export async function recognizeText(
   recognizer: Model,
   frame: Frame,
-  widthScale: number,
+  {widthScale = 1, isGray = false}: RecognitionOptions = {},
 ): Promise<RecognizedCharacter[]> {
   const aspectRatio = (widthScale * frame.width) / frame.height;
   const stepCount = Math.round((aspectRatio * INPUT_HEIGHT) / PIXELS_PER_STEP);
   const width = clamp(stepCount * PIXELS_PER_STEP, INPUT_HEIGHT, MAX_INPUT_WIDTH);
-  const input = await createInputTensor(frame, {width, height: INPUT_HEIGHT});
+  const createTensor = isGray ? createGrayInputTensor : createInputTensor;
+  const input = await createTensor(frame, {width, height: INPUT_HEIGHT});
   return decodeCharacters(await recognizer.runModel(input));
 }

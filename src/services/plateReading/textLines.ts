@@ -1,7 +1,7 @@
-import clamp from 'lodash/clamp';
 import sumBy from 'lodash/sumBy';
 import type {Region, Size} from '../../capabilities/Frame';
 import type {Component} from './findComponents';
+import {expandRegion, getRight, type Margins} from './regions';
 
 export interface TextLine {
   /** The cores of the line's boxes, as one region. */
@@ -9,12 +9,6 @@ export interface TextLine {
   /** The core's area over its perimeter. The detector shrinks text by a multiple of this length. */
   marginUnit: number;
   textHeight: number;
-}
-
-/** Distances from a line's core, in multiples of its `marginUnit`. */
-export interface Margins {
-  x: number;
-  y: number;
 }
 
 /** How far characters extend above and below their core, in multiples of `marginUnit`. */
@@ -54,7 +48,7 @@ function isOnLine(line: TextLine, part: TextLine): boolean {
 
 function joinCores(core: Region, other: Region): Region {
   const left = Math.min(core.left, other.left);
-  const right = Math.max(core.left + core.width, other.left + other.width);
+  const right = Math.max(getRight(core), getRight(other));
   return {...core, left, width: right - left};
 }
 
@@ -82,17 +76,11 @@ export function groupLines(boxes: Component[]): TextLine[] {
   return lines.sort((a, b) => scoreLine(b) - scoreLine(a));
 }
 
-/** The part of a frame of `frameSize` that lies within `margins` of the line's core. */
+/** Expands the line's core by `margins`, which are multiples of its `marginUnit`. */
 export function getLineRegion(
   {core, marginUnit}: TextLine,
   margins: Margins,
   frameSize: Size,
 ): Region {
-  const marginX = margins.x * marginUnit;
-  const marginY = margins.y * marginUnit;
-  const left = clamp(Math.round(core.left - marginX), 0, frameSize.width - 1);
-  const top = clamp(Math.round(core.top - marginY), 0, frameSize.height - 1);
-  const right = clamp(Math.round(core.left + core.width + marginX), left + 1, frameSize.width);
-  const bottom = clamp(Math.round(core.top + core.height + marginY), top + 1, frameSize.height);
-  return {left, top, width: right - left, height: bottom - top};
+  return expandRegion(core, {x: margins.x * marginUnit, y: margins.y * marginUnit}, frameSize);
 }
