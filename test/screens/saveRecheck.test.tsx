@@ -4,7 +4,6 @@ import {
   checkPlate,
   fillField,
   fillTicketForm,
-  issueTicket,
   openTab,
   pressButton,
 } from '../support/screenActions';
@@ -14,6 +13,15 @@ async function writeTicket(plate) {
   await findVerdict('Not paid');
   await pressButton('Issue Ticket');
   await fillTicketForm();
+}
+
+/** Does not wait for the print job, which cannot end on a manual clock. */
+async function saveTicket(plate) {
+  await checkPlate(plate);
+  await pressButton('Issue Ticket');
+  await fillTicketForm();
+  await pressButton('Save');
+  await screen.findByText('Issued');
 }
 
 describe('when the driver pays while the officer is writing', () => {
@@ -43,7 +51,7 @@ describe('when the driver pays while the officer is writing', () => {
 it('does not ask about a vehicle that the officer already saw as Legal', async () => {
   await renderPatrol({sessions: [{}]});
 
-  await issueTicket('ABC123');
+  await saveTicket('ABC123');
 
   expect(screen.getByText('Legal when issued')).toBeOnTheScreen();
 });
@@ -79,7 +87,7 @@ it.each([
     const {device} = await renderPatrol({sessions: [{endAt: '2027-01-08T21:05:00Z'}]});
     device.network.networkType.setValue(networkType);
 
-    await issueTicket('ABC123');
+    await saveTicket('ABC123');
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   },
