@@ -15,6 +15,7 @@ import {registerDeviceRoutes} from './devices/routes';
 import {registerEntryRoutes} from './entry/routes';
 import {registerFeedRoutes} from './feeds/routes';
 import {registerConnectionDrain} from './http/drain';
+import {registerEmptyBodyHook} from './http/emptyBody';
 import {registerErrorHandlers} from './http/errors';
 import {registerHealthRoute} from './http/health';
 import {createLoggerOptions} from './http/logging';
@@ -45,6 +46,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
   server.setSerializerCompiler(serializerCompiler);
   registerErrorHandlers(server);
   registerConnectionDrain(server);
+  registerEmptyBodyHook(server);
   await server.register(compress, {encodings: ['gzip'], globalDecompression: false});
   await server.register(multipart);
   // The API description is public, so it is registered before access control.

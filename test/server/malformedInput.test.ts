@@ -1,5 +1,5 @@
 import {createApiKeyClient, createUserClient} from '../../dev/backend/clients';
-import {SUPERVISOR} from '../../dev/seed/testLogins';
+import {OFFICER, SUPERVISOR} from '../../dev/seed/testLogins';
 import {buildTicket} from '../support/builders';
 import {buildExample, EXAMPLE_ID, listMalformedVariants} from '../support/schemaExamples';
 import {buildFeedSession} from '../support/sessionBuilders';
@@ -16,6 +16,7 @@ beforeEach(async () => {
   const backend = await startTestBackend();
   const feed = await createApiKeyClient(backend, 'feed');
   const supervisor = await createUserClient(backend, SUPERVISOR);
+  const officer = await createUserClient(backend, OFFICER);
   await supervisor.post('/tickets', buildTicket({id: EXAMPLE_ID, officerId: SUPERVISOR.id}));
   await supervisor.put(`/reference/events/${EXAMPLE_ID}`, {
     name: 'Fair',
@@ -26,12 +27,12 @@ beforeEach(async () => {
   delete paths['/auth/sign-out'];
 
   operations = Object.entries(paths).flatMap(([path, methods]) =>
-    Object.entries(methods).map(([method, {parameters = [], requestBody}]) => {
+    Object.entries(methods).map(([method, {description, parameters = [], requestBody}]) => {
       const bodySchema = requestBody?.content['application/json']?.schema;
       const queryEntries = parameters
         .filter(parameter => parameter.in === 'query')
         .map(({name, schema}) => [name, buildExample(schema, name)]);
-      const client = path.startsWith('/feeds/') ? feed : supervisor;
+      const client = {'Access: feed': feed, 'Access: officer': officer}[description] ?? supervisor;
       return {
         route: `${method} ${path}`,
         canHaveBody: ['post', 'put', 'patch'].includes(method),
@@ -71,8 +72,10 @@ it('answers no malformed field, parameter or ID with a server error', async () =
       if (value.body?.id === EXAMPLE_ID) {
         value.body.id = crypto.randomUUID();
       }
-      if ((await sendRequest(value)).status >= 500) {
-        serverErrors.push(`${route}: ${change}`);
+      // A 401 or a 403 would mean that the input never reached the route.
+      const {status, data} = await sendRequest(value);
+      if (status >= 500 || ['unauthorized', 'forbidden'].includes(data.code)) {
+        serverErrors.push(`${route}: ${change} gave ${status}`);
       }
     }
   }
@@ -103,4 +106,10 @@ it('refuses an oversized body with status 413', async () => {
   const response = await sendRequest({body: buildTicket({notes: 'x'.repeat(2 ** 20)})});
 
   expect(response).toMatchObject({status: 413, data: {code: 'tooLarge'}});
+});
+
+it('accepts a JSON content type on a request without a body', async () => {
+  const {sendRequest} = operations.find(({route}) => route === 'delete /reference/zones/{id}');
+
+  expect((await sendRequest({data: ''})).status).toBe(204);
 });
