@@ -67,6 +67,7 @@ export const IMPORT_ERROR_CODES = [
   'mixedDateOrders',
   'noRows',
   'notUtf8',
+  'noteRow',
   'reusedColumn',
   'tooLong',
   'tooManyPermits',

@@ -6,12 +6,13 @@ import {
 } from '@curbmark/domain/imports';
 import truncate from 'lodash/truncate';
 import {findTable, scoreHeader} from './columns/findTable';
-import {mapColumns} from './columns/mapColumns';
+import {getKeyColumn, mapColumns} from './columns/mapColumns';
 import {listFilledTexts, type FileRow} from './files/cells';
 import {readCsv} from './files/readCsv';
 import {isWorkbookName, readWorkbook, type Sheet} from './files/readWorkbook';
 import type {ImportJob} from './ImportJob';
 import {FileError} from './problems';
+import {isTotalRow} from './rows/nonDataRows';
 import {validateRows, type ValidatedRows} from './rows/validateRows';
 
 const TEXT_FILE_NAME = /\.(csv|tsv|txt)$/i;
@@ -53,13 +54,16 @@ function catchFileError(parse: () => ParsedFile): ParsedFile {
 
 function parseRows(fileRows: FileRow[], job: ImportJob): ParsedFile {
   const table = findTable(fileRows, job);
-  if (table.rows.length === 0) {
+  const {columnsByField, errors} = mapColumns(table, job);
+  const keyColumn = getKeyColumn(columnsByField);
+  const rows = table.rows.filter(row => !isTotalRow(row, keyColumn && row.cells[keyColumn.index]));
+  if (rows.length === 0) {
     throw new FileError('noRows');
   }
-  if (table.rows.length > MAX_IMPORT_ROWS) {
+  if (rows.length > MAX_IMPORT_ROWS) {
     throw new FileError('tooManyRows', {maximum: MAX_IMPORT_ROWS});
   }
-  const {columnsByField, errors} = mapColumns(table, job);
+  const headerRowNumber = table.headerRow?.rowNumber ?? 0;
   const layout: FileLayout = {
     ...EMPTY_LAYOUT,
     leadingRows: fileRows
@@ -68,7 +72,7 @@ function parseRows(fileRows: FileRow[], job: ImportJob): ParsedFile {
         rowNumber: row.rowNumber,
         text: truncateSample(listFilledTexts(row).join(', ')),
       })),
-    headerRowNumber: table.headerRow?.rowNumber ?? 0,
+    headerRowNumber,
     columns: table.columns.map(({header, sampleValues}) => ({
       header,
       sampleValues: [...new Set(sampleValues)].slice(0, SAMPLE_VALUE_COUNT).map(truncateSample),
@@ -76,13 +80,13 @@ function parseRows(fileRows: FileRow[], job: ImportJob): ParsedFile {
     columnMapping: Object.fromEntries(
       IMPORT_FIELDS[job.resource].map(field => [field, columnsByField.get(field)?.header ?? null]),
     ),
-    skippedRowCount: table.skippedRowCount,
+    skippedRowCount: fileRows.filter(row => row.rowNumber > headerRowNumber).length - rows.length,
   };
   const validatedRows =
     errors.length > 0
       ? {rowGroups: [], errors, errorCount: errors.length}
-      : validateRows(job, table, columnsByField);
-  return {rowCount: table.rows.length, layout, ...validatedRows};
+      : validateRows(job, {...table, rows}, columnsByField);
+  return {rowCount: rows.length, layout, ...validatedRows};
 }
 
 /** Without `job.sheet`, selects the sheet whose header names the most fields. */

@@ -44,6 +44,7 @@ const MESSAGES: Record<ImportErrorCode, (params: Params) => string> = {
     `"${value}" and "${otherValue}" put the day and the month in different orders`,
   noRows: () => 'The file is empty or has no rows below its header',
   notUtf8: () => 'The file is not UTF-8 text. Save it as "CSV UTF-8" or as XLSX',
+  noteRow: ({value}) => `The row holds only the heading or note "${value}". Remove the row`,
   reusedColumn: ({value}) => `columnMapping gives the column "${value}" to several fields`,
   tooLong: ({maximum}) => `The value exceeds the maximum length of ${maximum}`,
   tooManyPermits: ({value, maximum}) => `The file has more than ${maximum} permits for "${value}"`,

@@ -1,18 +1,16 @@
 import type {ImportResource} from '@curbmark/domain/imports';
-import dropRightWhile from 'lodash/dropRightWhile';
 import isEqual from 'lodash/isEqual';
 import maxBy from 'lodash/maxBy';
 import truncate from 'lodash/truncate';
 import {getCellText, listFilledTexts, type FileRow} from '../files/cells';
 import type {ImportRequest} from '../ImportJob';
+import {dropClosingNotes} from '../rows/nonDataRows';
 import {findHeaderField} from './headerPatterns';
 
 /** The header is searched for, and columns are sampled, in this many rows. */
 const SAMPLE_ROW_COUNT = 50;
 const MAX_COLUMN_COUNT = 500;
 const MAX_HEADER_LENGTH = 100;
-const MIN_SENTENCE_WORD_COUNT = 3;
-const TOTAL_LABEL = /^(grand |sub-?)?total(s|es)?($|[\s:])/i;
 
 export interface Column {
   index: number;
@@ -26,7 +24,6 @@ export interface Table {
   headerRow: FileRow | undefined;
   columns: Column[];
   rows: FileRow[];
-  skippedRowCount: number;
 }
 
 function countRecognizedFields(row: FileRow, resource: ImportResource): number {
@@ -67,7 +64,12 @@ function findHeaderRow(
   const candidates = sampleRows.filter(
     row => listFilledTexts(row).length > tableWidth / 2 || scoreRow(row) > 1,
   );
-  const bestRow = maxBy(candidates, scoreRow);
+  // So can a row of data, as in "A100,Ana,QR code".
+  const bestRow = maxBy(candidates, row =>
+    row !== candidates[0] && scoreRow(row) === 1 && listDigitColumns(row).length > 0
+      ? 0
+      : scoreRow(row),
+  );
   if (!bestRow || scoreRow(bestRow) > 0 || !isDataRow(bestRow, candidates[1])) {
     return bestRow;
   }
@@ -93,38 +95,16 @@ function listColumns(headerRow: FileRow | undefined, rows: FileRow[]): Column[] 
   });
 }
 
-/** Only figures follow the label, so a row for the plate TOTAL is data. */
-function isTotalRow(row: FileRow): boolean {
-  const [label = '', ...otherTexts] = listFilledTexts(row);
-  return TOTAL_LABEL.test(label) && otherTexts.every(text => /\d/.test(text));
-}
-
-function isSentence(row: FileRow): boolean {
-  const [text = '', ...otherTexts] = listFilledTexts(row);
-  return otherTexts.length === 0 && text.split(' ').length >= MIN_SENTENCE_WORD_COUNT;
-}
-
-/** Drops the notes that an empty row separates from the table, and a closing total. */
-function dropFooter(rows: FileRow[]): FileRow[] {
-  const endIndex = rows.findLastIndex(row => !isSentence(row)) + 1;
-  const [lastRow, firstNote] = [rows[endIndex - 1], rows[endIndex]];
-  const hasNotes = lastRow && firstNote && firstNote.rowNumber > lastRow.rowNumber + 1;
-  return dropRightWhile(hasNotes ? rows.slice(0, endIndex) : rows, isTotalRow);
-}
-
 function isRepeatedHeader(row: FileRow, headerRow: FileRow | undefined): boolean {
   return headerRow?.cells.every((cell, index) => cell === (row.cells[index] ?? '')) ?? false;
 }
 
-/** Separates the header and the data from titles, repeated headers and the footer. */
+/** Separates the header and the rows below it from titles, repeated headers and closing notes. */
 export function findTable(fileRows: FileRow[], request: ImportRequest): Table {
   const headerRow = findHeaderRow(fileRows, request);
-  const bodyRows = fileRows.filter(row => row.rowNumber > (headerRow?.rowNumber ?? 0));
-  const rows = dropFooter(bodyRows.filter(row => !isRepeatedHeader(row, headerRow)));
-  return {
-    headerRow,
-    columns: listColumns(headerRow, rows),
-    rows,
-    skippedRowCount: bodyRows.length - rows.length,
-  };
+  const bodyRows = fileRows.filter(
+    row => row.rowNumber > (headerRow?.rowNumber ?? 0) && !isRepeatedHeader(row, headerRow),
+  );
+  const rows = dropClosingNotes(bodyRows, request.resource);
+  return {headerRow, columns: listColumns(headerRow, rows), rows};
 }

@@ -101,3 +101,9 @@ it('reads the header from headerRowNumber', () => {
 
   expect(parseFile('passes', 'Code\nSerial\nA100', options).rows).toMatchObject([{code: 'A100'}]);
 });
+
+it('does not take a row of data for the header because one value is a header word', () => {
+  const {layout} = parseFile('passes', 'Reference,Delivery\nA100,QR code\nA101,Will call');
+
+  expect(layout.headerRowNumber).toBe(1);
+});

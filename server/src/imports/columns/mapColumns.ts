@@ -99,3 +99,7 @@ export function mapColumns(
   }
   return {columnsByField, errors};
 }
+
+export function getKeyColumn(columnsByField: Map<ImportField, Column>): Column | undefined {
+  return columnsByField.get('plate') ?? columnsByField.get('code');
+}

@@ -41,6 +41,14 @@ it('refuses a row that an unquoted comma has shifted', () => {
   expect(errors).toMatchObject([{rowNumber: 2, code: 'extraCells'}]);
 });
 
+it('refuses a shifted row whose last cell is empty', () => {
+  const text = 'Code,Description,Fine,Notes\nP01,Meter,35.00,\nP02,Bus stop,1,035.00,';
+
+  expect(parseFile('violation-codes', text).errors).toMatchObject([
+    {rowNumber: 3, code: 'extraCells'},
+  ]);
+});
+
 it('names the row of an unclosed quotation mark', () => {
   const {errors} = parseFile('violation-codes', `${CLEAN_FILE}P02,"Bus stop,250\nP03,Hydrant,110`);
 

@@ -1,12 +1,15 @@
 import type {ImportError, ImportField, ImportResource, ImportRow} from '@curbmark/domain/imports';
 import isEqual from 'lodash/isEqual';
+import min from 'lodash/min';
 import type {Column, Table} from '../columns/findTable';
+import {getKeyColumn} from '../columns/mapColumns';
 import {getCellText, type FileRow} from '../files/cells';
 import {isWorkbookName} from '../files/readWorkbook';
 import type {ImportJob} from '../ImportJob';
 import {createImportError, Problem} from '../problems';
 import {RESOURCE_RULES} from '../resources';
 import {createRowReader} from './createRowReader';
+import {isNoteRow} from './nonDataRows';
 
 const MAX_REPORTED_ERRORS = 100;
 /** A vehicle's permits are written in one transaction, which must stay short. */
@@ -25,8 +28,11 @@ export interface ValidatedRows {
 }
 
 /** An unquoted delimiter, as in 1,035.00, moves every later value to the wrong column. */
-function hasExtraCells({cells}: FileRow, {headerRow}: Table): boolean {
-  return headerRow !== undefined && cells.slice(headerRow.cells.length).some(cell => cell !== '');
+function hasExtraCells({cells}: FileRow, {headerRow}: Table, minCellCount: number): boolean {
+  const width = headerRow?.cells.length ?? Infinity;
+  // The cell that moves past the header can be empty, but then other rows are shorter.
+  const startIndex = cells.length > Math.max(width, minCellCount) ? width - 1 : width;
+  return cells.slice(startIndex).some(cell => cell !== '');
 }
 
 /** Returns why a different row cannot join the earlier rows of its key. */
@@ -45,8 +51,9 @@ export function validateRows(
   columnsByField: Map<ImportField, Column>,
 ): ValidatedRows {
   const readRow = createRowReader(job, table.rows, columnsByField);
-  const keyColumn = columnsByField.get('plate') ?? columnsByField.get('code');
+  const keyColumn = getKeyColumn(columnsByField);
   const hasDelimiter = !isWorkbookName(job.file.fileName);
+  const minCellCount = min(table.rows.map(({cells}) => cells.length)) ?? 0;
   const groupsByKey = new Map<string, NumberedRow[]>();
   const errors: ImportError[] = [];
   let errorCount = 0;
@@ -76,7 +83,12 @@ export function validateRows(
   }
 
   for (const fileRow of table.rows) {
-    if (hasDelimiter && hasExtraCells(fileRow, table)) {
+    if (isNoteRow(fileRow, job.resource)) {
+      const noteColumn = table.columns.find(({index}) => fileRow.cells[index]);
+      addError(new Problem('noteRow'), fileRow, noteColumn);
+      continue;
+    }
+    if (hasDelimiter && hasExtraCells(fileRow, table, minCellCount)) {
       addError(new Problem('extraCells'), fileRow, table.columns.at(-1));
       continue;
     }
