@@ -76,6 +76,7 @@ export const IMPORT_ERROR_CODES = [
   'unknownColumn',
   'unknownField',
   'unknownSheet',
+  'unknownStatus',
   'unknownZone',
   'unsupportedFormat',
 ] as const;

@@ -55,6 +55,8 @@ const MESSAGES: Record<ImportErrorCode, (params: Params) => string> = {
   unknownColumn: ({value}) => `columnMapping names the column "${value}", which the file lacks`,
   unknownField: ({value, fields}) => `columnMapping names the field "${value}"; expected ${fields}`,
   unknownSheet: ({value}) => `The workbook has no sheet with rows that is named "${value}"`,
+  unknownStatus: ({value}) =>
+    `The status "${value}" could mean valid or cancelled. Change it to Valid, remove the row, or set status to null in columnMapping`,
   unknownZone: ({value}) => `No zone is named "${value}". Correct the name, or add the zone first`,
   unsupportedFormat: ({value}) => `"${value}" is not a .csv, .tsv, .txt or .xlsx file`,
 };

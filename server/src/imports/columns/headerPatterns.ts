@@ -1,5 +1,6 @@
 import {IMPORT_FIELDS, type ImportField, type ImportResource} from '@curbmark/domain/imports';
 import {normalizeName} from '../files/cells';
+import {CANCELLATION_HEADER} from '../values/statuses';
 
 /** Matches a whole normalized header. */
 function createPattern(...alternatives: string[]): RegExp {
@@ -8,6 +9,7 @@ function createPattern(...alternatives: string[]): RegExp {
 
 const NUMBER = '(?:number|num|nbr|no|id)';
 const TICKETS = '(?:tickets?|citations?|violations?)';
+const STATUS = `estatus|(?:is)?(?:active|valid)|${CANCELLATION_HEADER.source}`;
 
 const VEHICLE_PATTERNS = {
   plate: [
@@ -77,7 +79,7 @@ const HEADER_PATTERNS: {[Resource in ImportResource]: Record<ImportField<Resourc
       createPattern('(?:permit)?type|tipo(?:depermiso)?'),
       createPattern('(?:permit)?(?:category|class|kind)'),
     ],
-    status: [createPattern('(?:permit)?status|estatus')],
+    status: [createPattern('(?:permit)?status', STATUS)],
   },
   'scofflaw-entries': {
     ...VEHICLE_PATTERNS,
@@ -110,7 +112,7 @@ const HEADER_PATTERNS: {[Resource in ImportResource]: Record<ImportField<Resourc
       ),
       createPattern(`(?:pass|ticket)${NUMBER}`, 'pass|pase'),
     ],
-    status: [createPattern('(?:pass|ticket|order|attendee)?status|estatus|estado')],
+    status: [createPattern('(?:pass|ticket|order|attendee)?status|estado', STATUS)],
   },
 };
 

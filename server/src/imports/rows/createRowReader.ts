@@ -6,6 +6,7 @@ import {
 } from '@curbmark/domain/imports';
 import type {z} from 'zod';
 import type {Column} from '../columns/findTable';
+import {normalizeHeader} from '../columns/headerPatterns';
 import {getCellText, type Cell, type FileRow} from '../files/cells';
 import type {ImportJob} from '../ImportJob';
 import {Problem} from '../problems';
@@ -13,7 +14,8 @@ import {RESOURCE_RULES} from '../resources';
 import {createDateReader} from '../values/dates';
 import {createAmountReader, createNumberReader} from '../values/numbers';
 import {readState} from '../values/states';
-import {isCancelledStatus, readBoolean, readCode, readPlate, readText} from '../values/text';
+import {CANCELLATION_HEADER, readStatus} from '../values/statuses';
+import {readBoolean, readCode, readPlate, readText} from '../values/text';
 import {createZoneReader} from '../values/zones';
 
 /** Undefined when the cell supplies no value. */
@@ -38,8 +40,24 @@ const SCHEMA_ERROR_CODES: Partial<Record<ImportField, ImportErrorCode>> = {
   validTo: 'invalidDate',
 };
 
+/** The reader returns a pass's `revokedAt`. A permit has no such state, and expires by its dates. */
+function createStatusReader({header}: Column, {resource, now}: ImportJob): CellReader {
+  const isCancellationColumn = CANCELLATION_HEADER.test(normalizeHeader(header));
+  return cell => {
+    const status = readStatus(cell, isCancellationColumn);
+    if (status instanceof Problem) {
+      return status;
+    }
+    if (resource === 'passes') {
+      return status === 'valid' ? undefined : now;
+    }
+    return status === 'cancelled' ? new Problem('cancelledPermit') : undefined;
+  };
+}
+
 function createCellReader(
   field: ImportField,
+  column: Column,
   job: ImportJob,
   listCells: (fields: ImportField[]) => Cell[],
 ): CellReader {
@@ -66,11 +84,8 @@ function createCellReader(
       return createDateReader(listCells(['validFrom', 'validTo']), job);
     case 'zoneIds':
       return createZoneReader(job.zones);
-    case 'status': {
-      // A cancelled pass is stored as revoked. A permit has no such state.
-      const cancelledValue = job.resource === 'passes' ? job.now : new Problem('cancelledPermit');
-      return cell => (isCancelledStatus(cell) ? cancelledValue : undefined);
-    }
+    case 'status':
+      return createStatusReader(column, job);
   }
 }
 
@@ -116,10 +131,10 @@ export function createRowReader(
     return columns.flatMap(({index}) => fileRows.map(({cells}) => cells[index] ?? ''));
   }
 
-  const readers = [...columnsByField].map(([field, {index}]) => ({
+  const readers = [...columnsByField].map(([field, column]) => ({
     field,
-    index,
-    readValue: createCellReader(field, job, listCells),
+    index: column.index,
+    readValue: createCellReader(field, column, job, listCells),
   }));
 
   return ({cells}) => {

@@ -1,5 +1,5 @@
 import {normalizePlate} from '@curbmark/domain/plate';
-import {getCellText, normalizeName, type Cell} from '../files/cells';
+import {getCellText, type Cell} from '../files/cells';
 import {Problem} from '../problems';
 
 /** Excel keeps 15 significant digits, and replaces the rest with zeros. */
@@ -8,8 +8,6 @@ const SCIENTIFIC_NOTATION = /^\d([.,]\d+)?E\+\d+$/i;
 
 const TRUE_TEXT = /^(true|t|yes|y|1|x|✓|✔|on|active|enabled|eligible|s[ií]|verdadero|activ[oa])$/i;
 const FALSE_TEXT = /^(false|f|no|n|0|off|inactive|disabled|(not |in)eligible|falso|inactiv[oa])$/i;
-const CANCELLED_STATUS =
-  /^(cancel|revo[kc]|refunded|void|deleted|suspend|inactiv|invalid|denied|notattending|anulad|reembolsad)/;
 
 export function readText(cell: Cell): string {
   return getCellText(cell).normalize().replace(/\s+/g, ' ');
@@ -38,8 +36,4 @@ export function readBoolean(cell: Cell): boolean | Problem {
     return true;
   }
   return FALSE_TEXT.test(text) ? false : new Problem('invalidBoolean');
-}
-
-export function isCancelledStatus(cell: Cell): boolean {
-  return CANCELLED_STATUS.test(normalizeName(getCellText(cell)));
 }
