@@ -14,7 +14,7 @@ const STATUS = `estatus|(?:is)?(?:active|valid)|${CANCELLATION_HEADER.source}`;
 const VEHICLE_PATTERNS = {
   plate: [
     createPattern(
-      `(?:vehicle)?(?:licen[cs]e|lic|number|registration)?plate${NUMBER}?`,
+      `(?:second|vehicle\\d?)?(?:licen[cs]e|lic|number|registration)?plate${NUMBER}?\\d?`,
       'lpn|vrm|(?:numerode)?(?:placa|matricula)',
     ),
     createPattern(`(?:vehicle)?(?:tag|licen[cs]e|lic|registration|reg)${NUMBER}?`, 'plates'),
@@ -50,16 +50,16 @@ const HEADER_PATTERNS: {[Resource in ImportResource]: Record<ImportField<Resourc
         '(?:violation|infrac[tc]ion|offen[cs]e)(?:name|type|text)?|name|title|shortdescription',
       ),
     ],
+    // One pattern, so that "Late fee" is never preferred to "Bail".
     fineAmount: [
-      /(?<!de)fine|penalty|amount|fee(?!t)|multa|importe|monto/,
-      createPattern('amt|price|cost|charge|bail'),
+      /(?<!de)fine|penalty|amount|fee(?!t)|multa|importe|monto|amt|price|cost|^(?:charge|bail|base|rate)$/,
     ],
     active: [createPattern('(?:is)?(?:active|enabled)|inuse|activ[oa]'), createPattern('status')],
   },
   permits: {
     ...VEHICLE_PATTERNS,
     zoneIds: [
-      createPattern('(?:permit|parking|valid|allowed)?zones?(?:names?|ids?)?|zonas?'),
+      createPattern('(?:permit|parking|valid|allowed)?zones?(?:names?|ids?|\\d)?|zonas?'),
       createPattern('(?:permit|parking)?(?:area|lot|district|location)s?'),
     ],
     validFrom: [

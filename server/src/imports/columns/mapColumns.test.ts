@@ -46,10 +46,27 @@ it('prefers the state of the plate to the state of an address', () => {
 it.each([
   ['Code,Description,Fine,Late fine\nP01,Meter,35,70', '"Fine", "Late fine"'],
   ['Code,Description,Fine,Fine\nP01,Meter,35,70', '"Fine (3)", "Fine (4)"'],
+  ['Code,Description,Bail,Late Fee\nP01,Meter,35,10', '"Bail", "Late Fee"'],
   [TWO_FINES, '"Midtown", "Elsewhere"'],
 ])('names both fine columns of %j', (text, headers) => {
   expect(parseFile('violation-codes', text).errors).toMatchObject([
     {rowNumber: 1, column: 'fineAmount', code: 'ambiguousColumn', params: {headers}},
+  ]);
+});
+
+it('asks before it takes the state of an address for that of the plate', () => {
+  const text = 'Plate,City,State,Zip,Tickets,Balance\nABC123,Reno,NV,89501,1,35';
+
+  expect(parseFile('scofflaw-entries', text).errors).toMatchObject([
+    {column: 'state', code: 'ambiguousColumn'},
+  ]);
+});
+
+it('names both plate columns of a permit for two vehicles', () => {
+  const text = 'Plate,Plate 2,Zone,From,To\nABC123,XYZ789,Downtown,2027-01-01,2027-12-31';
+
+  expect(parseFile('permits', text).errors).toMatchObject([
+    {code: 'ambiguousColumn', params: {headers: '"Plate", "Plate 2"'}},
   ]);
 });
 

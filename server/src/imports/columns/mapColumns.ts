@@ -26,6 +26,8 @@ const VALUE_TESTS: Partial<Record<ImportField, (text: string) => boolean>> = {
   state: isStateText,
 };
 
+const ADDRESS_HEADER = /city$|zip|postal|ciudad/;
+
 function findNamedColumn(columns: Column[], header: string): Column | Problem {
   return (
     columns.find(column => column.header === header) ??
@@ -39,6 +41,17 @@ function createAmbiguity(field: ImportField, columns: Column[]): Problem {
   return new Problem('ambiguousColumn', {field, headers});
 }
 
+/** A state next to a city or a ZIP code is the owner's, which need not be the plate's. */
+function isAddressState({header, index}: Column, columns: Column[]): boolean {
+  return (
+    /^(st|prov|estado$)/.test(normalizeHeader(header)) &&
+    columns.some(
+      other =>
+        Math.abs(other.index - index) === 1 && ADDRESS_HEADER.test(normalizeHeader(other.header)),
+    )
+  );
+}
+
 function suggestColumn(
   resource: ImportResource,
   field: ImportField,
@@ -47,7 +60,9 @@ function suggestColumn(
   for (const pattern of getHeaderPatterns(resource, field)) {
     const matches = columns.filter(({header}) => pattern.test(normalizeHeader(header)));
     if (matches[0]) {
-      return matches.length === 1 ? matches[0] : createAmbiguity(field, matches);
+      const isAmbiguous =
+        matches.length > 1 || (field === 'state' && isAddressState(matches[0], columns));
+      return isAmbiguous ? createAmbiguity(field, matches) : matches[0];
     }
   }
   const testValue = VALUE_TESTS[field];
