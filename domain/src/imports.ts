@@ -51,6 +51,7 @@ export const IMPORT_ERROR_CODES = [
   'cancelledPermit',
   'conflictingRows',
   'convertedCode',
+  'convertedDate',
   'damagedWorkbook',
   'emptyCell',
   'endBeforeStart',

@@ -23,6 +23,8 @@ const MESSAGES: Record<ImportErrorCode, (params: Params) => string> = {
     `"${value}" is a duplicate of row ${otherRowNumber} with different values. Keep one of the rows`,
   convertedCode: ({value}) =>
     `A spreadsheet converted this code to the date or rounded number "${value}". Format the column as text and enter the code again`,
+  convertedDate: ({value, otherValue}) =>
+    `A spreadsheet converted this cell to ${value} but left "${otherValue}" as text, so it may have swapped the day and the month. Import the original CSV, or enter all dates again`,
   damagedWorkbook: () =>
     'The file is not a readable XLSX workbook. It may be damaged or password-protected',
   emptyCell: () => 'A value is required',

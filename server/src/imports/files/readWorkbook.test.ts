@@ -70,6 +70,34 @@ it('rounds away the floating-point error of a sum', async () => {
   expect(parsedFile.rows).toMatchObject([{amountDue: '0.30'}]);
 });
 
+it('reads a computed amount as the cents that its cell shows', async () => {
+  const rows = [
+    ['Plate', 'Tickets', 'Balance'],
+    ['ABC123', 6, {value: 485.5 * 1.015, format: '$#,##0.00'}],
+  ];
+
+  const parsedFile = parseFile('scofflaw-entries', await writeWorkbook({List: rows}));
+
+  expect(parsedFile.rows).toMatchObject([{amountDue: '492.78'}]);
+});
+
+describe('with a date cell beside a date in text', () => {
+  async function parsePermit(validFrom) {
+    const row = ['ABC123', 'Downtown', createDateCell(validFrom), '31/12/2027'];
+    return parseFile('permits', await writeWorkbook({Permits: [PERMIT_HEADER, row]}));
+  }
+
+  it('refuses a date whose day and month Excel may have swapped', async () => {
+    expect((await parsePermit('2027-01-04')).errors).toMatchObject([
+      {column: 'From', code: 'convertedDate'},
+    ]);
+  });
+
+  it('accepts a date whose day cannot be a month', async () => {
+    expect((await parsePermit('2027-01-15')).rows).toMatchObject([{validFrom: '2027-01-15'}]);
+  });
+});
+
 it('applies a merged cell to each of its rows', async () => {
   const workbook = await writeWorkbook({
     Permits: [

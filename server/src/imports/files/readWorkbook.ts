@@ -1,5 +1,6 @@
 import {read, type CellObject, type WorkBook, type WorkSheet} from '@e965/xlsx';
 import {unzipSync} from 'fflate';
+import round from 'lodash/round';
 import {FileError} from '../problems';
 import {cleanCellText, createFileRows, type Cell, type FileRow} from './cells';
 
@@ -48,7 +49,13 @@ function convertCell(cell: CellObject | undefined): Cell {
   if (typeof value === 'number') {
     // A format such as 00000 is part of a code. Digit grouping and General's rounding are not.
     const hasFixedDigits = /^[^#]*0[^#]*$/.test(String(format));
-    return {kind: 'number', value, text: hasFixedDigits ? displayedText.trim() : String(value)};
+    // A computed amount counts as the cents that its cell shows, as it does when saved as CSV.
+    const showsCents = /0\.00(?![0#%E])/.test(String(format));
+    return {
+      kind: 'number',
+      value: showsCents ? round(value, 2) : value,
+      text: hasFixedDigits ? displayedText.trim() : String(value),
+    };
   }
   return cleanCellText(String(value));
 }

@@ -27,7 +27,7 @@ export interface RowResult {
 }
 
 const FORMULA_ERROR = /^#(N\/A|[A-Z/0]+[!?])$/;
-const EMPTY_TEXT = /^(|[-–—]+|n\/a)$/i;
+const EMPTY_TEXT = /^(|[-–—]+|n\/a|null)$/i;
 
 const NUMBER_FIELDS: ImportField[] = ['fineAmount', 'amountDue', 'unpaidCount'];
 

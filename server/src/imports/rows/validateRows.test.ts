@@ -21,6 +21,7 @@ it('reads an empty boot cell as no', () => {
 it.each([
   ['A,CA,6,485,no', 'Plate', 'invalidPlate'],
   ['1.23E+07,CA,6,485,no', 'Plate', 'convertedCode'],
+  ['NULL,CA,6,485,no', 'Plate', 'emptyCell'],
   ['ABC123,Narnia,6,485,no', 'State', 'invalidState'],
   ['ABC123,,6,485,no', 'State', 'emptyCell'],
   ['ABC123,CA,1.5,485,no', 'Tickets', 'invalidCount'],

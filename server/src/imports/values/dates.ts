@@ -1,6 +1,7 @@
 import {DATE_ORDERS, type DateOrder} from '@curbmark/domain/imports';
 import {addCalendarDays, getLocalDate} from '@curbmark/domain/time';
 import {isExists} from 'date-fns/isExists';
+import {parseISO} from 'date-fns/parseISO';
 import memoize from 'lodash/memoize';
 import {getCellText, type Cell} from '../files/cells';
 import {Problem} from '../problems';
@@ -9,7 +10,8 @@ const MAX_DATE_LENGTH = 60;
 /** Day 0 of Excel's date serial numbers, for dates after February 1900. */
 const EXCEL_EPOCH = '1899-12-30';
 
-const INSTANT = /^\d{4}-\d\d-\d\d[T ](?!00:00)[\d:.]+ ?(Z|[+-]\d\d:?\d\d)$/i;
+/** Databases export a whole day as 00:00 or 23:59, so such a date stays as written. */
+const INSTANT = /^(\d{4}-\d\d-\d\d)[T ](?!00:00|23:59)([\d:.]+) ?(Z|UTC|[+-]\d\d(?::?\d\d)?)$/;
 const WEEKDAY_PREFIX = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? /;
 const TIME_SUFFIX = /(t|,? )\d{1,2}:\d\d[\d:.]* ?([ap]\.? ?m\.?)? ?(z|utc|[+-]\d\d(:?\d\d)?)?$/;
 
@@ -64,6 +66,12 @@ function parseDate(text: string, dateOrder: DateOrder): string | undefined {
   return isMonthFirst ? createDate(third, first, second) : createDate(third, second, first);
 }
 
+function parseInstant(text: string): string | null {
+  return INSTANT.test(text)
+    ? parseISO(text.replace(INSTANT, '$1T$2$3').replace('UTC', 'Z')).toJSON()
+    : null;
+}
+
 /** Returns the first date that is valid in only one order. */
 function findOrderEvidence(cells: Cell[]): {dateOrder: DateOrder; text: string} | undefined {
   for (const text of new Set(cells.map(getCellText))) {
@@ -75,17 +83,34 @@ function findOrderEvidence(cells: Cell[]): {dateOrder: DateOrder; text: string} 
   return undefined;
 }
 
+/**
+ * A spreadsheet that expects the other order converts 01/04/2027 to the wrong date, and leaves
+ * 31/12/2027 as text. None of the dates that it converts has a day above 12.
+ */
+function listSwappableDates(cells: Cell[]): string[] {
+  const dates = cells.flatMap(cell =>
+    typeof cell === 'object' && cell.kind === 'date' ? cell.text : [],
+  );
+  return dates.every(date => Number(date.slice(8)) <= 12)
+    ? dates.filter(date => date.slice(5, 7) !== date.slice(8))
+    : [];
+}
+
 /** `dateCells` are those of all date columns: one such as 12/31/2027 fixes the order for all. */
 export function createDateReader(
   dateCells: Cell[],
   {dateOrder, timeZone}: {dateOrder?: DateOrder; timeZone: string},
 ): (cell: Cell) => string | Problem {
   const evidence = findOrderEvidence(dateCells);
+  const swappedDates = new Set(evidence && listSwappableDates(dateCells));
 
   const readDateText = memoize((text: string): string | Problem => {
-    // An instant at midnight is how databases export a date, so INSTANT leaves it as written.
-    if (INSTANT.test(text) && !Number.isNaN(Date.parse(text))) {
-      return getLocalDate(text, timeZone);
+    if (evidence && swappedDates.has(text)) {
+      return new Problem('convertedDate', {otherValue: evidence.text});
+    }
+    const instant = parseInstant(text);
+    if (instant) {
+      return getLocalDate(instant, timeZone);
     }
     if (dateOrder) {
       return parseDate(text, dateOrder) ?? new Problem('invalidDate');

@@ -18,7 +18,12 @@ function parseNumber(text: string, decimalSeparator: DecimalSeparator): number |
   if (/^\d(\.\d+)?E[+-]\d+$/i.test(text)) {
     return Number(text);
   }
-  const match = NUMBER_PATTERNS[decimalSeparator].exec(text.replace(CURRENCY_AFFIX, '').trim());
+  const numberText = text.replace(CURRENCY_AFFIX, '').trim();
+  // Excel's Accounting format writes zero as "$ -".
+  if (numberText === '-' && text !== '-') {
+    return 0;
+  }
+  const match = NUMBER_PATTERNS[decimalSeparator].exec(numberText);
   return match ? Number(`${match[1]?.replace(/\D/g, '')}.${match[2] ?? ''}`) : undefined;
 }
 
