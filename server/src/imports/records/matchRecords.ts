@@ -14,17 +14,17 @@ const hasSameZones: Matcher = ({zoneIds = []}, record) =>
 const hasSameDates: Matcher = (row, record) =>
   row.validFrom === record.validFrom && row.validTo === record.validTo;
 
-const hasOverlappingDates: Matcher = ({validFrom = '', validTo = ''}, record) =>
-  validFrom <= (record.validTo ?? '') && (record.validFrom ?? '') <= validTo;
+const hasSameStartOrEnd: Matcher = (row, record) =>
+  row.validFrom === record.validFrom || row.validTo === record.validTo;
 
 /**
  * Conditions under which a row updates one of its vehicle's permits, strictest first. Each needs
- * overlapping dates, so that next year's permit never replaces the one in force.
+ * an equal date: a renewal can overlap the permit in force, and must not replace it.
  */
 const PERMIT_CONDITIONS: Matcher[][] = [
   [hasSameDates, hasSameType, hasSameZones],
-  [hasOverlappingDates, hasSameType, hasSameZones],
-  [hasOverlappingDates, hasSameType],
+  [hasSameStartOrEnd, hasSameType, hasSameZones],
+  [hasSameStartOrEnd, hasSameType],
   [hasSameDates, hasSameZones],
 ];
 

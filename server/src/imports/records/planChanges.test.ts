@@ -18,6 +18,11 @@ it.each([
   ['update', 'only the type', {type: 'Employee'}],
   ['create', 'the type and the zones', {type: 'Employee', zoneIds: ['b']}],
   ['create', 'the dates to the next year', {validFrom: '2028-01-01', validTo: '2028-12-31'}],
+  [
+    'create',
+    'the dates to an overlapping renewal',
+    {validFrom: '2027-12-31', validTo: '2028-12-31'},
+  ],
   ['create', 'the state', {state: 'NV'}],
 ])('plans "%s" for a permit row that changes %s', (action, _name, overrides) => {
   expect(planChanges('permits', [{...PERMIT, ...overrides}], [STORED_PERMIT])).toMatchObject([
