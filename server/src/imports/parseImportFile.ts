@@ -1,9 +1,4 @@
-import {
-  IMPORT_FIELDS,
-  isFieldRequired,
-  MAX_IMPORT_ROWS,
-  type FileLayout,
-} from '@curbmark/domain/imports';
+import {IMPORT_FIELDS, isFieldRequired, type FileLayout} from '@curbmark/domain/imports';
 import truncate from 'lodash/truncate';
 import {findTable, scoreHeader} from './columns/findTable';
 import {getKeyColumn, mapColumns} from './columns/mapColumns';
@@ -59,9 +54,6 @@ function parseRows(fileRows: FileRow[], job: ImportJob): ParsedFile {
   const rows = table.rows.filter(row => !isTotalRow(row, keyColumn && row.cells[keyColumn.index]));
   if (rows.length === 0) {
     throw new FileError('noRows');
-  }
-  if (rows.length > MAX_IMPORT_ROWS) {
-    throw new FileError('tooManyRows', {maximum: MAX_IMPORT_ROWS});
   }
   const headerRowNumber = table.headerRow?.rowNumber ?? 0;
   const layout: FileLayout = {

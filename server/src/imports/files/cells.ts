@@ -1,4 +1,6 @@
+import {MAX_IMPORT_ROWS} from '@curbmark/domain/imports';
 import deburr from 'lodash/deburr';
+import {FileError} from '../problems';
 
 /** Text, or a workbook's number or date. The text of a date is YYYY-MM-DD. */
 export type Cell =
@@ -31,9 +33,19 @@ export function normalizeName(name: string): string {
     .replace(/[^\p{L}\p{N}]/gu, '');
 }
 
-/** Numbers the rows of `grid` from 1 and drops those without a letter or a digit, such as "----". */
+/** False for an empty row and for a rule such as "----". */
+export function hasContent(cells: Cell[]): boolean {
+  return cells.some(cell => /[\p{L}\p{N}]/u.test(getCellText(cell)));
+}
+
+/** Numbers the rows of `grid` from 1 and drops those without content. */
 export function createFileRows(grid: Cell[][]): FileRow[] {
-  return grid
-    .map((cells, index) => ({rowNumber: index + 1, cells}))
-    .filter(({cells}) => cells.some(cell => /[\p{L}\p{N}]/u.test(getCellText(cell))));
+  return grid.flatMap((cells, index) => (hasContent(cells) ? {rowNumber: index + 1, cells} : []));
+}
+
+/** `filledRowCount` includes the header. */
+export function verifyRowCount(filledRowCount: number): void {
+  if (filledRowCount > MAX_IMPORT_ROWS + 1) {
+    throw new FileError('tooManyRows', {maximum: MAX_IMPORT_ROWS});
+  }
 }

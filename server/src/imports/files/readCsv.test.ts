@@ -1,4 +1,6 @@
+import {MAX_IMPORT_ROWS} from '@curbmark/domain/imports';
 import {parseFile} from '../../../../test/support/imports';
+import {readCsv} from './readCsv';
 
 const CLEAN_FILE = 'Code,Description,Fine\n007,"Loading, yellow curb",65.50\nP01,Café zone,35\n';
 const EXPECTED_ROWS = [
@@ -55,8 +57,11 @@ it('names the row of an unclosed quotation mark', () => {
   expect(errors).toMatchObject([{rowNumber: 4, code: 'brokenQuotes'}]);
 });
 
-it.each(['latin1', 'utf16le'])('refuses %s text', encoding => {
-  const file = {fileName: 'list.csv', content: Buffer.from(CLEAN_FILE, encoding)};
+it.each([
+  ['latin1', CLEAN_FILE],
+  ['utf16le', `\ufeff${CLEAN_FILE}`],
+])('refuses %s text', (encoding, text) => {
+  const file = {fileName: 'list.csv', content: Buffer.from(text, encoding)};
 
   expect(parseFile('violation-codes', '', {file}).errors).toMatchObject([{code: 'notUtf8'}]);
 });
@@ -71,4 +76,10 @@ it('refuses a file name of another format', () => {
   expect(parseFile('violation-codes', '', {file}).errors).toMatchObject([
     {code: 'unsupportedFormat'},
   ]);
+});
+
+it('counts neither the header nor empty rows toward the row limit', () => {
+  const content = Buffer.from(`Code\n${'A1\n\n'.repeat(MAX_IMPORT_ROWS)}`);
+
+  expect(readCsv(content, 'passes').length).toBe(MAX_IMPORT_ROWS + 1);
 });

@@ -1,10 +1,9 @@
-import {isUtf8} from 'node:buffer';
 import type {ImportResource} from '@curbmark/domain/imports';
 import orderBy from 'lodash/orderBy';
 import Papa from 'papaparse';
 import {scoreHeader} from '../columns/findTable';
 import {FileError} from '../problems';
-import {cleanCellText, createFileRows, type FileRow} from './cells';
+import {cleanCellText, createFileRows, hasContent, verifyRowCount, type FileRow} from './cells';
 
 const DELIMITERS = ['\t', ';', '|', ','];
 const SAMPLE_LENGTH = 64 * 1024;
@@ -34,20 +33,31 @@ function findDelimiter(text: string, resource: ImportResource): string {
   return bestCandidate?.delimiter ?? ',';
 }
 
-export function readCsv(content: Uint8Array, resource: ImportResource): FileRow[] {
-  // UTF-16 text without a byte-order mark can be valid UTF-8, but has NUL bytes.
-  if (!isUtf8(content) || content.subarray(0, 2).includes(0)) {
+function decodeText(content: Uint8Array): string {
+  try {
+    return new TextDecoder('utf-8', {fatal: true}).decode(content);
+  } catch {
     throw new FileError('notUtf8');
   }
-  const text = new TextDecoder().decode(content).replace(/\r\n?/g, '\n');
-  const {data, errors} = Papa.parse<string[]>(text.replace(DELIMITER_LINE, ''), {
+}
+
+export function readCsv(content: Uint8Array, resource: ImportResource): FileRow[] {
+  const text = decodeText(content).replace(/\r\n?/g, '\n');
+  const rows: FileRow[] = [];
+  let rowNumber = 0;
+  Papa.parse<string[]>(text.replace(DELIMITER_LINE, ''), {
     delimiter: DELIMITER_LINE.exec(text)?.[1] ?? findDelimiter(text, resource),
     newline: '\n',
-    transform: cleanCsvCell,
+    step: ({data, errors}) => {
+      rowNumber++;
+      if (errors.length > 0) {
+        throw new FileError('brokenQuotes', {}, rowNumber);
+      }
+      if (hasContent(data)) {
+        rows.push({rowNumber, cells: data.map(cleanCsvCell)});
+        verifyRowCount(rows.length);
+      }
+    },
   });
-  const [error] = errors;
-  if (error) {
-    throw new FileError('brokenQuotes', {}, (error.row ?? 0) + 1);
-  }
-  return createFileRows(data);
+  return rows;
 }

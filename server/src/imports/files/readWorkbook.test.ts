@@ -1,3 +1,4 @@
+import {MAX_IMPORT_ROWS} from '@curbmark/domain/imports';
 import {strFromU8, strToU8, unzipSync, zipSync} from 'fflate';
 import {DOWNTOWN} from '../../../../dev/seed/town';
 import {parseFile, writeWorkbook} from '../../../../test/support/imports';
@@ -182,4 +183,26 @@ it('refuses a workbook that declares a gigabyte of content', async () => {
   workbook.writeUInt32LE(2 ** 30, sizeOffset);
 
   expect(parseFile('permits', workbook).errors).toMatchObject([{code: 'tooMuchData'}]);
+});
+
+describe('with 200,000 rows below the first pass', () => {
+  async function parseWithRows(rowXml) {
+    const workbook = replaceInPart(
+      await writeWorkbook({Passes: [['Code'], ['A1']]}),
+      'xl/worksheets/sheet1.xml',
+      /<\/sheetData>/,
+      `${rowXml.repeat(MAX_IMPORT_ROWS)}$&`,
+    );
+    return parseFile('passes', workbook);
+  }
+
+  it('refuses filled rows', async () => {
+    const {errors} = await parseWithRows('<row><c><v>1</v></c></row>');
+
+    expect(errors).toMatchObject([{code: 'tooManyRows'}]);
+  });
+
+  it('ignores rows that have only a format', async () => {
+    expect((await parseWithRows('<row><c s="0"/></row>')).rows).toMatchObject([{code: 'A1'}]);
+  });
 });

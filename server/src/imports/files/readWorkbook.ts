@@ -2,7 +2,7 @@ import {read, type CellObject, type WorkBook, type WorkSheet} from '@e965/xlsx';
 import {unzipSync} from 'fflate';
 import round from 'lodash/round';
 import {FileError} from '../problems';
-import {cleanCellText, createFileRows, type Cell, type FileRow} from './cells';
+import {cleanCellText, createFileRows, verifyRowCount, type Cell, type FileRow} from './cells';
 
 const MAX_EXPANDED_BYTES = 300 * 1024 * 1024;
 
@@ -15,27 +15,42 @@ export function isWorkbookName(fileName: string): boolean {
   return /\.xlsx$/i.test(fileName);
 }
 
-/** Reads the sizes from the archive's directory, without decompressing anything. */
-function getExpandedSize(content: Uint8Array): number {
+/** Checks each size in the archive's directory before it decompresses that part. */
+function extractSheetXml(content: Uint8Array): Uint8Array[] {
   let byteCount = 0;
-  unzipSync(content, {
-    filter: ({originalSize}) => {
+  const parts = unzipSync(content, {
+    filter: ({name, originalSize}) => {
       byteCount += originalSize;
-      return false;
+      if (byteCount > MAX_EXPANDED_BYTES) {
+        throw new FileError('tooMuchData');
+      }
+      return name.startsWith('xl/worksheets/');
     },
   });
-  return byteCount;
+  return Object.values(parts);
+}
+
+/** A cell that has only a format is written as `<c/>`, so a filled row is one with `</c>`. */
+function countFilledRows(sheetXml: Uint8Array): number {
+  const xml = Buffer.from(sheetXml);
+  let rowCount = 0;
+  let offset = xml.indexOf('</c>');
+  while (offset !== -1) {
+    rowCount++;
+    const rowEndOffset = xml.indexOf('</row>', offset);
+    offset = rowEndOffset === -1 ? -1 : xml.indexOf('</c>', rowEndOffset);
+  }
+  return rowCount;
 }
 
 function openWorkbook(content: Uint8Array): WorkBook {
   try {
-    if (getExpandedSize(content) <= MAX_EXPANDED_BYTES) {
-      return read(content, {dense: true, cellDates: true, cellNF: true, cellHTML: false});
-    }
-  } catch {
-    throw new FileError('damagedWorkbook');
+    // SheetJS parses a whole sheet before it returns a row, which is too slow for a refusal.
+    extractSheetXml(content).map(countFilledRows).forEach(verifyRowCount);
+    return read(content, {dense: true, cellDates: true, cellNF: true, cellHTML: false});
+  } catch (error) {
+    throw error instanceof FileError ? error : new FileError('damagedWorkbook');
   }
-  throw new FileError('tooMuchData');
 }
 
 function convertCell(cell: CellObject | undefined): Cell {
@@ -83,7 +98,10 @@ export function readWorkbook(content: Uint8Array): Sheet[] {
       if (!sheet) {
         throw new FileError('damagedWorkbook');
       }
-      return {name, rows: convertSheet(sheet)};
+      const rows = convertSheet(sheet);
+      // countFilledRows finds no rows in XML that has a namespace prefix.
+      verifyRowCount(rows.length);
+      return {name, rows};
     })
     .filter(({rows}) => rows.length > 0);
 }
