@@ -31,6 +31,10 @@ it.each([
   });
 });
 
+it('keeps a vertical bar in the codes of a single column', () => {
+  expect(parseFile('passes', 'Code\nEVT|1|abc').rows).toMatchObject([{code: 'EVT|1|abc'}]);
+});
+
 it('numbers rows as a spreadsheet does', () => {
   const text = 'sep=,\nTitle\n\nCode,Description,Fine\nP01,"Two\nlines",35\n\nP02,Bus stop,lots\n';
 

@@ -23,11 +23,10 @@ function findDelimiter(text: string, resource: ImportResource): string {
   const candidates = DELIMITERS.map(delimiter => {
     const {data} = Papa.parse<string[]>(text.slice(0, SAMPLE_LENGTH), {delimiter, newline: '\n'});
     const rows = createFileRows(data);
-    return {
-      delimiter,
-      headerScore: scoreHeader(rows, resource),
-      splitRowCount: rows.filter(({cells}) => cells.length > 1).length,
-    };
+    const splitRows = rows.filter(({cells}) => cells.length > 1);
+    // Under a header of one cell, another delimiter is part of a code such as "EVT|1".
+    const headerScore = scoreHeader(delimiter === ',' ? rows : splitRows, resource);
+    return {delimiter, headerScore, splitRowCount: splitRows.length};
   });
   const [bestCandidate] = orderBy(candidates, ['headerScore', 'splitRowCount'], ['desc', 'desc']);
   return bestCandidate?.delimiter ?? ',';

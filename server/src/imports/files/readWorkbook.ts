@@ -65,7 +65,7 @@ function convertCell(cell: CellObject | undefined): Cell {
     // A format such as 00000 is part of a code. Digit grouping and General's rounding are not.
     const hasFixedDigits = /^[^#]*0[^#]*$/.test(String(format));
     // A computed amount counts as the cents that its cell shows, as it does when saved as CSV.
-    const showsCents = /0\.00(?![0#%E])/.test(String(format));
+    const showsCents = /\.\d\d(?![\d%E])/.test(displayedText);
     return {
       kind: 'number',
       value: showsCents ? round(value, 2) : value,
