@@ -3,7 +3,7 @@ import {MAX_IMPORT_BYTES, MAX_IMPORT_ROWS} from '@curbmark/domain/imports';
 import {sql} from 'kysely';
 import {createApiKeyClient, createUserClient} from '../../dev/backend/clients';
 import {postImport} from '../../dev/backend/postImport';
-import {OFFICER} from '../../dev/seed/testLogins';
+import {ATTENDANT, OFFICER} from '../../dev/seed/testLogins';
 import {DOWNTOWN, EXPIRED_METER, RIVERSIDE} from '../../dev/seed/town';
 import {writeWorkbook} from '../support/imports';
 import {startTestBackend} from '../support/testBackend';
@@ -161,6 +161,31 @@ describe('passes', () => {
     await postImport(client, 'passes', 'Code\n00123', {eventId});
 
     expect(await listRecords('passes')).toMatchObject([{code: '00123', eventId, ...state}]);
+  });
+
+  it('refuses a used pass that is imported again without the leading zero of EAN-13', async () => {
+    const {backend, client} = await startImportBackend();
+    const eventId = await createEvent(client);
+    const gate = await createUserClient(backend, ATTENDANT);
+    const scan = {code: '123456789012', deviceId: gate.deviceId, usedAt: '2027-01-08T21:30:00Z'};
+    await postImport(client, 'passes', 'Code\n0123456789012', {eventId});
+    await gate.post('/passes/use', scan);
+
+    await postImport(client, 'passes', 'Code\n123456789012', {eventId});
+
+    expect((await gate.post('/passes/use', scan)).data.result).toBe('alreadyUsed');
+  });
+
+  it('keeps the use of a pass that an import revokes', async () => {
+    const {backend, client, listRecords} = await startImportBackend();
+    const eventId = await createEvent(client);
+    const usedAt = '2027-01-08T21:00:00.000Z';
+    await postImport(client, 'passes', 'Code\nA1', {eventId});
+    await backend.database.updateTable('passes').set({usedAt}).execute();
+
+    await postImport(client, 'passes', 'Code,Status\nA1,Refunded', {eventId});
+
+    expect(await listRecords('passes')).toMatchObject([{usedAt, revokedAt: expect.any(String)}]);
   });
 
   it('stores one code once per event', async () => {

@@ -1,5 +1,6 @@
 import {passInputSchema} from '@curbmark/domain/event';
 import type {ImportResource, ImportRow} from '@curbmark/domain/imports';
+import {getCanonicalCode} from '@curbmark/domain/passCode';
 import {
   permitInputSchema,
   scofflawEntryInputSchema,
@@ -38,6 +39,6 @@ export const RESOURCE_RULES: Record<ImportResource, ResourceRules> = {
   passes: {
     schema: passInputSchema,
     defaults: {revokedAt: null},
-    getKey: ({code, eventId}) => `${eventId} ${code}`,
+    getKey: ({code = '', eventId}) => `${eventId} ${getCanonicalCode(code)}`,
   },
 };

@@ -16,7 +16,8 @@ const LOOKUP_CONDITIONS: Record<ImportResource, RawBuilder<boolean>> = {
   'violation-codes': sql`lower(code) = lower(lookup_value)`,
   permits: sql`plate = lookup_value`,
   'scofflaw-entries': sql`plate = lookup_value`,
-  passes: sql`code = lookup_value`,
+  // Includes both spellings of a UPC-A code, with and without the leading zero.
+  passes: sql`code in (lookup_value, '0' || lookup_value, substr(lookup_value, 2))`,
 };
 
 /** Returns the records that have the plate or the code of one of `rows`. */
