@@ -1,8 +1,9 @@
 import type {ImportResource} from '@curbmark/domain/imports';
 import {getCellText, listFilledTexts, type Cell, type FileRow} from '../files/cells';
+import {isNumberText} from '../values/numbers';
 
 const TOTAL_LABEL = /^(grand |sub-?)?total(s|es)?:?$/i;
-const TOTAL_WORD = /(^|\s)(sub-?)?total(s|es)?($|[\s:])/i;
+const TOTAL_PHRASE = /^(grand |sub-?)?total(s|es)?($|[\s:])|\s(sub-?)?total:?$/i;
 const LOWERCASE_WORD_OR_LABEL = /\s\p{Ll}{2,}\b|:\s/u;
 const MIN_NOTE_WORD_COUNT = 3;
 
@@ -10,8 +11,10 @@ const MIN_NOTE_WORD_COUNT = 3;
 export function isTotalRow(row: FileRow, keyCell: Cell | undefined): boolean {
   const [label = '', ...otherTexts] = listFilledTexts(row);
   const hasOwnKey = !['', label].includes(getCellText(keyCell));
-  const labelPattern = hasOwnKey ? TOTAL_LABEL : TOTAL_WORD;
-  return labelPattern.test(label) && otherTexts.every(text => /^\P{L}*\d/u.test(text));
+  const labelPattern = hasOwnKey ? TOTAL_LABEL : TOTAL_PHRASE;
+  return (
+    labelPattern.test(label) && otherTexts.every(text => /^\d/.test(text) || isNumberText(text))
+  );
 }
 
 export function isNoteRow(row: FileRow, resource: ImportResource): boolean {
