@@ -1,5 +1,6 @@
 import type {ApiKeyScope} from '@curbmark/domain/apiKey';
 import type {Role} from '@curbmark/domain/officer';
+import {PREPARED} from '../database/preparedStatements';
 import type {Database} from '../database/schema';
 import {API_KEY_PREFIX, hashToken} from './tokens';
 
@@ -33,6 +34,7 @@ async function authenticateUser(
     .where('tokenHash', '=', hashToken(token))
     .where('expiresAt', '>', now.toISOString())
     .where('active', '=', true)
+    .modifyEnd(PREPARED)
     .executeTakeFirst();
   return user && {kind: 'user', ...user};
 }

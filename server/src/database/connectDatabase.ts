@@ -1,5 +1,6 @@
 import {CamelCasePlugin, Kysely, PostgresDialect, sql} from 'kysely';
 import {Client, Pool, TypeOverrides, types} from 'pg';
+import {enablePreparedStatements} from './preparedStatements';
 import type {Database} from './schema';
 
 /** Instants and dates leave the database in their wire format. */
@@ -26,7 +27,7 @@ export async function connectDatabase(databaseUrl: string): Promise<Database> {
   pool.on('connect', client => client.on('error', () => {}));
 
   const database: Database = new Kysely({
-    dialect: new PostgresDialect({pool}),
+    dialect: new PostgresDialect({pool: enablePreparedStatements(pool)}),
     plugins: [new CamelCasePlugin()],
   });
   try {

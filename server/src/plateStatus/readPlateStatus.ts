@@ -15,6 +15,7 @@ import {sql, type RawBuilder} from 'kysely';
 import snakeCase from 'lodash/snakeCase';
 import uniqBy from 'lodash/uniqBy';
 import type {z} from 'zod';
+import {PREPARED} from '../database/preparedStatements';
 import type {Database} from '../database/schema';
 import {selectStaleFeeds} from '../feeds/staleFeeds';
 import {createAgeFilter} from '../reference/changeQueries';
@@ -35,18 +36,24 @@ function aggregateRows<Rows>(select: RawBuilder<unknown>): RawBuilder<Rows> {
   return sql`(select coalesce(json_agg(selected), '[]') from (${select}) as selected)`;
 }
 
+function selectSessions({plate, spaceNumber}: PlateQuery, now: Date): RawBuilder<unknown> {
+  const isRecent = createAgeFilter('sessions', now);
+  // `is true` keeps the planner off the index on end_at, where it would read every recent session.
+  // The subquery hides a null space number, for which PostgreSQL would plan each request anew.
+  return sql`select ${SESSION_COLUMNS} from sessions
+    where (plate = any(${[plate, ...listSimilarPlates(plate)]}) and (${isRecent}) is true)
+      or (plate is null and space_number = (select ${spaceNumber}::text) and (${isRecent}))`;
+}
+
 /** Reads every table in one statement, which is one round trip and one snapshot. */
-function readCandidates(database: Database, {plate, state, spaceNumber}: PlateQuery, now: Date) {
+function readCandidates(database: Database, query: PlateQuery, now: Date) {
+  const {plate, state} = query;
   const isVehicle = sql`plate = ${plate} and state = ${state}`;
   return database
     .selectFrom('settings')
     .select([
       'timeZone',
-      aggregateRows<PlateRecords['sessions']>(sql`
-        select ${SESSION_COLUMNS} from sessions
-        where (plate = any(${[plate, ...listSimilarPlates(plate)]})
-            or (plate is null and space_number = ${spaceNumber}))
-          and (${createAgeFilter('sessions', now)})`).as('sessions'),
+      aggregateRows<PlateRecords['sessions']>(selectSessions(query, now)).as('sessions'),
       aggregateRows<PlateRecords['permits']>(sql`select * from permits where ${isVehicle}`).as(
         'permits',
       ),
@@ -62,6 +69,7 @@ function readCandidates(database: Database, {plate, state, spaceNumber}: PlateQu
         order by issued_at desc limit ${sql.lit(MAX_PRIOR_TICKETS)}`).as('tickets'),
       aggregateRows<PlateRecords['staleFeeds']>(selectStaleFeeds(now)).as('staleFeeds'),
     ])
+    .modifyEnd(PREPARED)
     .executeTakeFirstOrThrow();
 }
 

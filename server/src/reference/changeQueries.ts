@@ -1,5 +1,6 @@
 import {getDownloadCutoffs, type ReferenceListName} from '@curbmark/domain/referencePage';
 import {sql, type RawBuilder} from 'kysely';
+import {PREPARED} from '../database/preparedStatements';
 import type {Database} from '../database/schema';
 import type {Cursor} from './cursor';
 
@@ -53,7 +54,7 @@ export async function getNewestVersions(
       from ${sql.table(table)}`,
   );
   const {rows} = await sql<{tableName: VersionedTable; version: number}>`
-    ${sql.join(selects, sql` union all `)}`.execute(snapshot);
+    ${sql.join(selects, sql` union all `)} ${PREPARED}`.execute(snapshot);
   return rows;
 }
 
