@@ -80,6 +80,7 @@ const EXPECTED_ACCESS = {
   'GET /reports': 'SB',
   'GET /back-office/changes': 'SB',
   'GET /exports/tickets.csv': 'SB',
+  'GET /exports/passes.csv': 'SB',
 };
 
 it('lists every route of the server', async () => {

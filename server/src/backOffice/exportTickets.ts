@@ -3,7 +3,8 @@ import type {Database} from '../database/schema';
 import type {OperatorCalendar} from '../review/operatorCalendar';
 import type {PagePosition} from '../review/pagination';
 import {selectTickets} from '../review/searchTickets';
-import {formatCsvHeader, formatCsvRows} from './ticketCsv';
+import {formatCsvHeader, formatCsvRows} from './csv';
+import {TICKET_COLUMNS} from './ticketColumns';
 
 export const EXPORT_BATCH_SIZE = 500;
 
@@ -13,7 +14,7 @@ export async function* exportTickets(
   criteria: TicketSearch,
   calendar: OperatorCalendar,
 ): AsyncGenerator<string> {
-  yield formatCsvHeader();
+  yield formatCsvHeader(TICKET_COLUMNS);
   let cursor: PagePosition | undefined;
   while (true) {
     const request = {...criteria, cursor, limit: EXPORT_BATCH_SIZE};
@@ -30,7 +31,7 @@ export async function* exportTickets(
     if (!lastTicket) {
       return;
     }
-    yield formatCsvRows(tickets, calendar);
+    yield formatCsvRows(TICKET_COLUMNS, tickets, calendar);
     cursor = {instant: lastTicket.issuedAt, id: lastTicket.id};
   }
 }
