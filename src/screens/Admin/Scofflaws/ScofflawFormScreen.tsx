@@ -32,6 +32,7 @@ export function ScofflawFormScreen({route}: ScreenProps<'ScofflawForm'>): ReactE
     <FormScreen
       title={t(entry ? 'admin.scofflaws.editTitle' : 'admin.scofflaws.newTitle')}
       form={form}
+      uniqueField="plate"
       onSave={values =>
         saveRecord({resource: 'scofflaw-entries', record: {...values, id}}).unwrap()
       }

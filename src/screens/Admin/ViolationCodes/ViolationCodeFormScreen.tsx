@@ -28,6 +28,7 @@ export function ViolationCodeFormScreen({route}: ScreenProps<'ViolationCodeForm'
     <FormScreen
       title={t(violationCode ? 'admin.violationCodes.editTitle' : 'admin.violationCodes.newTitle')}
       form={form}
+      uniqueField="code"
       onSave={values => saveRecord({resource: 'violation-codes', record: {...values, id}}).unwrap()}
       deletion={
         violationCode && {

@@ -25,6 +25,7 @@ export function ZoneFormScreen({route}: ScreenProps<'ZoneForm'>): ReactElement {
     <FormScreen
       title={t(zone ? 'admin.zones.editTitle' : 'admin.zones.newTitle')}
       form={form}
+      uniqueField="name"
       onSave={values => saveRecord({resource: 'zones', record: {...values, id}}).unwrap()}
       deletion={
         zone && {

@@ -1,6 +1,6 @@
 import {StackActions, useNavigation} from '@react-navigation/native';
 import type {ReactElement, ReactNode} from 'react';
-import {useFormState, type FieldValues, type UseFormReturn} from 'react-hook-form';
+import {useFormState, type FieldPath, type FieldValues, type UseFormReturn} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Screen} from '../../../components/Screen';
 import {ScreenHeader} from '../../../components/ScreenHeader';
@@ -8,9 +8,13 @@ import {DiscardChangesGuard} from '../../../components/sheets/DiscardChangesGuar
 import {useToast} from '../../../context/ToastContext';
 import {useAppSelector} from '../../../hooks/useAppSelector';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
+import {getFailureMessage} from '../../../i18n/getFailureMessage';
 import {selectIsOnline} from '../../../redux/slices/syncSlice';
+import {convertToFailure} from '../../../services/errors';
 import {ConnectionBanner} from './ConnectionBanner';
 import {DeleteButton, type Deletion} from './DeleteButton';
+
+const DUPLICATE_ERROR_CODES = ['duplicateCode', 'duplicateName', 'duplicateVehicle', 'emailInUse'];
 
 interface Props<Input extends FieldValues, Output> {
   title: string;
@@ -18,6 +22,12 @@ interface Props<Input extends FieldValues, Output> {
   form: UseFormReturn<Input, unknown, Output>;
   /** Must reject on failure, as a mutation's `unwrap()` does. */
   onSave(values: Output): Promise<unknown>;
+  /** The field that shows the server's refusal of a duplicate. */
+  uniqueField?: FieldPath<Input>;
+  /** Replaces "Save". */
+  saveLabel?: string;
+  /** Replaces "Saved." in the toast. */
+  getSavedText?(values: Output): string;
   /** Omitted for a new record. */
   deletion?: Deletion;
   children: ReactNode;
@@ -28,6 +38,9 @@ export function FormScreen<Input extends FieldValues, Output>({
   title,
   form,
   onSave,
+  uniqueField,
+  saveLabel,
+  getSavedText,
   deletion,
   children,
 }: Props<Input, Output>): ReactElement {
@@ -46,18 +59,32 @@ export function FormScreen<Input extends FieldValues, Output>({
     }
   }
 
+  async function saveValues(values: Output): Promise<void> {
+    try {
+      await closeAfterRequest(onSave(values), getSavedText?.(values) ?? t('admin.saved'));
+    } catch (error) {
+      const failure = convertToFailure(error);
+      if (!uniqueField || !DUPLICATE_ERROR_CODES.includes(failure.code)) {
+        throw error;
+      }
+      form.setError(uniqueField, {message: getFailureMessage(t, failure)}, {shouldFocus: true});
+    }
+  }
+
   const [saveForm, isSaving] = useAsyncAction(
-    form.handleSubmit(
-      values => closeAfterRequest(onSave(values), t('admin.saved')),
-      () => showToast({tone: 'warning', text: t('admin.invalidForm')}),
-    ),
+    form.handleSubmit(saveValues, () => showToast({tone: 'warning', text: t('admin.invalidForm')})),
   );
 
   return (
     <Screen
       header={<ScreenHeader title={title} />}
       actions={[
-        {label: t('common.save'), onPress: saveForm, isLoading: isSaving, isDisabled: !isOnline},
+        {
+          label: saveLabel ?? t('common.save'),
+          onPress: saveForm,
+          isLoading: isSaving,
+          isDisabled: !isOnline,
+        },
       ]}>
       {!isOnline && <ConnectionBanner />}
       {children}
