@@ -30,6 +30,7 @@ export function StaffFormScreen({route}: ScreenProps<'StaffForm'>): ReactElement
     <FormScreen
       title={officer ? t('staff.editTitle') : t('staff.newTitle')}
       form={form}
+      uniqueField="email"
       onSave={values => saveOfficer({...values, id}).unwrap()}>
       <FieldRow weights={[2, 1]}>
         <FormTextField
@@ -68,12 +69,14 @@ export function StaffFormScreen({route}: ScreenProps<'StaffForm'>): ReactElement
           ))}
         </RowGroup>
       </Field>
-      <FormSwitchField
-        control={control}
-        name="active"
-        label={t('staff.active')}
-        hint={t('staff.activeHint')}
-      />
+      {officer && (
+        <FormSwitchField
+          control={control}
+          name="active"
+          label={t('staff.active')}
+          hint={t('staff.activeHint')}
+        />
+      )}
     </FormScreen>
   );
 }

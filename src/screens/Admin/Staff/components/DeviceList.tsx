@@ -35,10 +35,10 @@ export function DeviceList(): ReactElement {
 
   function renderTrailing({id: deviceId, isSignedIn}: Device): ReactElement {
     if (deviceId === session.deviceId) {
-      return <StatusPill tone="accent" label={t('staff.thisDevice')} />;
+      return <StatusPill tone="accent" icon="cellphone" label={t('staff.thisDevice')} />;
     }
     if (!isSignedIn) {
-      return <StatusPill tone="neutral" label={t('staff.signedOut')} />;
+      return <StatusPill tone="neutral" icon="logout" label={t('staff.signedOut')} />;
     }
     return (
       <IconButton
@@ -52,14 +52,13 @@ export function DeviceList(): ReactElement {
 
   function renderDevice(device: Device): ReactElement {
     const lastSyncText = device.lastSyncAt
-      ? t('sync.lastSync', {time: formatRecentTime(device.lastSyncAt, now)})
-      : t('sync.neverSynced');
+      ? t('staff.lastSync', {time: formatRecentTime(device.lastSyncAt, now)})
+      : t('staff.neverSynced');
     return (
       <ListRow
-        icon={device.hasBuiltInPrinter ? 'printer-pos' : 'cellphone'}
-        tone={device.isSignedIn ? 'accent' : 'neutral'}
-        title={joinParts([device.id, device.officerName])}
-        subtitle={joinParts([device.model, lastSyncText], '\n')}
+        title={device.id}
+        titleVariant="mono"
+        subtitle={joinParts([device.officerName, device.model, lastSyncText], '\n')}
         trailing={renderTrailing(device)}
       />
     );
