@@ -1,7 +1,9 @@
 import {screen} from '@testing-library/react-native';
+import {SUPERVISOR} from '../../dev/seed/testLogins';
 import {buildPayment, startBackOffice} from '../support/backOffice';
 import {buildReport} from '../support/evidence';
 import {renderAdmin} from '../support/renderAdmin';
+import {renderApp} from '../support/renderApp';
 import {fillField, pressButton} from '../support/screenActions';
 import {createFeed} from '../support/sessions';
 import {waitUntil} from '../support/waitUntil';
@@ -60,6 +62,16 @@ describe('a void request', () => {
 
     expect(await screen.findByText('Nothing to review')).toBeOnTheScreen();
   });
+});
+
+it('counts the waiting tickets on the Review tile', async () => {
+  const ticket = await backOffice.uploadTicket();
+  await backOffice.officer.post(`/tickets/${ticket.id}/void-request`, {reason: 'Broken down'});
+  await renderApp({backend: backOffice.backend, officer: SUPERVISOR, syncMode: null});
+
+  await pressButton(/Open Admin/);
+
+  expect(await screen.findByRole('button', {name: 'Review', value: {text: '1'}})).toBeOnTheScreen();
 });
 
 it('shows the session that covered a flagged ticket', async () => {
@@ -138,6 +150,17 @@ it("lists an officer's boot", async () => {
   await openReview();
 
   await pressButton(/Boots and tows/);
+
+  expect(await screen.findByText(/^XYZ789/)).toBeOnTheScreen();
+});
+
+it('offers to clear a status filter that no report matches', async () => {
+  await backOffice.officer.post('/reports', buildReport());
+  await openReview();
+  await pressButton(/Boots and tows/);
+  await pressButton(/^Towed$/);
+
+  await pressButton('Clear filters');
 
   expect(await screen.findByText(/^XYZ789/)).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
 import {dateSchema} from '@curbmark/domain/fields';
 import {parseCents} from '@curbmark/domain/money';
 import {PAYMENT_METHODS, paymentInputSchema} from '@curbmark/domain/payment';
-import {addDuration, getStartOfDate, HOUR_MS} from '@curbmark/domain/time';
+import {getInstantAt} from '@curbmark/domain/time';
 import type {ReactElement} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -55,7 +55,7 @@ export function PaymentFormScreen({route}: ScreenProps<'PaymentForm'>): ReactEle
   function getPaidAt(paidDate: string): string {
     return paidDate === today
       ? clock.getCurrentTime().toISOString()
-      : addDuration(getStartOfDate(paidDate, timeZone), 12 * HOUR_MS);
+      : getInstantAt(paidDate, '12:00', timeZone);
   }
 
   return (

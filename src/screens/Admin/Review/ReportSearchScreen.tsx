@@ -15,7 +15,7 @@ import {joinParts} from '../../../i18n/joinParts';
 import type {ScreenProps} from '../../../navigation/routes';
 import {useSearchReportsInfiniteQuery} from '../../../redux/endpoints/reviewEndpoints';
 import {PagedListScreen} from '../components/PagedListScreen';
-import {useRefetchOnDownload} from './useRefetchOnDownload';
+import {useRefetchOnDownload} from '../useRefetchOnDownload';
 
 function ReportStatusPill({status}: {status: ReportStatus}): ReactElement {
   const {t} = useTranslation();
@@ -50,14 +50,17 @@ export function ReportSearchScreen({navigation}: ScreenProps<'ReportSearch'>): R
         <EmptyState
           icon="tow-truck"
           title={t('review.reports.emptyTitle')}
-          message={t('review.reports.emptyMessage')}
+          message={t(status ? 'review.reports.noMatchesMessage' : 'review.reports.emptyMessage')}
+          action={status && {label: t('review.filters.clear'), onPress: () => setStatus(undefined)}}
         />
-      }>
-      <ChipGroup
-        options={REPORT_STATUSES.map(value => ({value, label: t(`reports.statuses.${value}`)}))}
-        selectedValues={status ? [status] : []}
-        onPress={value => setStatus(value === status ? undefined : value)}
-      />
-    </PagedListScreen>
+      }
+      listHeader={
+        <ChipGroup
+          options={REPORT_STATUSES.map(value => ({value, label: t(`reports.statuses.${value}`)}))}
+          selectedValues={status ? [status] : []}
+          onPress={value => setStatus(value === status ? undefined : value)}
+        />
+      }
+    />
   );
 }

@@ -1,4 +1,3 @@
-import {REVIEW_QUEUE_SEARCH} from '@curbmark/domain/ticketSearch';
 import {MINUTE_MS} from '@curbmark/domain/time';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -10,18 +9,15 @@ import {RowGroup} from '../../../components/RowGroup';
 import {StatusPill} from '../../../components/StatusPill';
 import {useCurrentTime} from '../../../hooks/useCurrentTime';
 import type {ScreenProps} from '../../../navigation/routes';
-import {useSearchTicketsInfiniteQuery} from '../../../redux/endpoints/reviewEndpoints';
 import {PagedListScreen} from '../components/PagedListScreen';
 import {StoredTicketRow} from './components/StoredTicketRow';
 import {TodayCard} from './components/TodayCard';
-import {useRefetchOnDownload} from './useRefetchOnDownload';
+import {useReviewQueue} from './useReviewQueue';
 
 export function ReviewScreen({navigation}: ScreenProps<'Review'>): ReactElement {
   const {t} = useTranslation();
   const now = useCurrentTime(MINUTE_MS);
-  const query = useSearchTicketsInfiniteQuery(REVIEW_QUEUE_SEARCH);
-  useRefetchOnDownload('tickets', query);
-  const loadedCount = query.data?.pages.flatMap(page => page.records).length ?? 0;
+  const {query, countText} = useReviewQueue();
 
   const listHeader = (
     <>
@@ -50,9 +46,7 @@ export function ReviewScreen({navigation}: ScreenProps<'Review'>): ReactElement 
         <AppText variant="bodyStrong" role="heading">
           {t('review.queue.title')}
         </AppText>
-        {loadedCount > 0 && (
-          <StatusPill tone="warning" label={`${loadedCount}${query.hasNextPage ? '+' : ''}`} />
-        )}
+        {countText !== undefined && <StatusPill tone="warning" label={countText} />}
       </Row>
     </>
   );

@@ -18,7 +18,7 @@ import {selectIsOnline} from '../../../redux/slices/syncSlice';
 import {ConnectionGate} from '../components/ConnectionGate';
 import {TicketReviewContent} from './components/TicketReviewContent';
 import {UpholdSheet} from './components/UpholdSheet';
-import {useRefetchOnDownload} from './useRefetchOnDownload';
+import {useRefetchOnDownload} from '../useRefetchOnDownload';
 
 export function TicketReviewScreen({navigation, route}: ScreenProps<'TicketReview'>): ReactElement {
   const {t} = useTranslation();

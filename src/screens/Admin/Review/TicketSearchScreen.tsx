@@ -3,31 +3,24 @@ import {MINUTE_MS} from '@curbmark/domain/time';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../../components/EmptyState';
-import {useServices} from '../../../context/ServicesContext';
-import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useCurrentTime} from '../../../hooks/useCurrentTime';
 import {useSearchInput} from '../../../hooks/useSearchInput';
-import {useTimeZone} from '../../../hooks/useTimeZone';
 import {useSearchTicketsInfiniteQuery} from '../../../redux/endpoints/reviewEndpoints';
-import {shareTicketExport} from '../../../services/review/shareTicketExport';
 import {PagedListScreen} from '../components/PagedListScreen';
+import {useExportAction} from '../useExportAction';
 import {ActiveFilterChips} from './components/ActiveFilterChips';
 import {StoredTicketRow} from './components/StoredTicketRow';
 import {TicketFilterSheet} from './components/TicketFilterSheet';
 
 export function TicketSearchScreen(): ReactElement {
   const {t} = useTranslation();
-  const services = useServices();
-  const timeZone = useTimeZone();
   const now = useCurrentTime(MINUTE_MS);
   const search = useSearchInput();
   const [filter, setFilter] = useState<TicketSearch>({});
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
   const criteria = {...filter, search: search.debouncedText};
   const query = useSearchTicketsInfiniteQuery(criteria);
-  const [exportTickets, isExporting] = useAsyncAction(() =>
-    shareTicketExport(services, criteria, timeZone),
-  );
+  const exportAction = useExportAction({resource: 'tickets', criteria});
   const hasFilter = Object.values(filter).some(Boolean);
 
   const emptyState = hasFilter ? (
@@ -51,23 +44,18 @@ export function TicketSearchScreen(): ReactElement {
       search={{...search, placeholder: t('tickets.search')}}
       query={query}
       renderRow={ticket => <StoredTicketRow ticket={ticket} now={now} />}
+      listHeader={
+        hasFilter ? <ActiveFilterChips filter={filter} onChange={setFilter} /> : undefined
+      }
       emptyState={emptyState}
       actions={[
-        {
-          label: t('review.search.export'),
-          icon: 'share-variant',
-          variant: 'secondary',
-          isLoading: isExporting,
-          isDisabled: !query.currentData?.pages[0]?.records.length,
-          onPress: exportTickets,
-        },
+        {...exportAction, isDisabled: !query.currentData?.pages[0]?.records.length},
         {
           label: t('review.filters.title'),
           icon: 'filter-variant',
           onPress: () => setIsFilterSheetOpen(true),
         },
       ]}>
-      {hasFilter && <ActiveFilterChips filter={filter} onChange={setFilter} />}
       {isFilterSheetOpen && (
         <TicketFilterSheet
           filter={filter}

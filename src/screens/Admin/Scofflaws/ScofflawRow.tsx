@@ -23,7 +23,7 @@ export function ScofflawRow({entry, onPress}: Props): ReactElement {
         <>
           <AppText variant="bodyStrong">{formatAmount(entry.amountDue)}</AppText>
           {entry.bootEligible && (
-            <StatusPill tone="danger" icon="lock" label={t('admin.fields.bootEligible')} />
+            <StatusPill tone="danger" icon="lock" label={t('admin.scofflaws.bootPill')} />
           )}
         </>
       }

@@ -7,14 +7,16 @@ import {Card} from '../../../components/Card';
 import {Row} from '../../../components/Row';
 import {TextButton} from '../../../components/TextButton';
 import {SIZES} from '../../../theme/sizes';
+import {useReviewQueue} from '../Review/useReviewQueue';
 import {AdminTile} from './AdminTile';
 
 export function AdminGrid(): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const reviewQueue = useReviewQueue();
   return (
     <Card style={styles.card}>
-      <Row isSpread>
+      <Row isSpread isWrapping>
         <AppText variant="bodyStrong" role="heading">
           {t('admin.title')}
         </AppText>
@@ -24,12 +26,6 @@ export function AdminGrid(): ReactElement {
         />
       </Row>
       <View style={styles.grid}>
-        <AdminTile
-          icon="clipboard-check"
-          tone="warning"
-          label={t('review.title')}
-          onPress={() => navigation.navigate('Review')}
-        />
         <AdminTile
           icon="gavel"
           label={t('admin.violationCodes.tile')}
@@ -54,6 +50,7 @@ export function AdminGrid(): ReactElement {
         />
         <AdminTile
           icon="calendar-star"
+          tone="warning"
           label={t('events.title')}
           onPress={() => navigation.navigate('Events')}
         />
@@ -63,8 +60,14 @@ export function AdminGrid(): ReactElement {
           onPress={() => navigation.navigate('Staff')}
         />
         <AdminTile
+          icon="clipboard-check"
+          label={t('review.title')}
+          badgeText={reviewQueue.countText}
+          onPress={() => navigation.navigate('Review')}
+        />
+        <AdminTile
           icon="connection"
-          tone="neutral"
+          tone="success"
           label={t('connect.title')}
           onPress={() => navigation.navigate('Connect')}
         />

@@ -15,18 +15,15 @@ import {PagedList, type PagedListProps} from './PagedList';
 
 interface Props<Item> extends PagedListProps<Item> {
   title: string;
-  /** Replaces the row count in the header. */
-  headerTrailing?: ReactNode;
   search?: SearchInput & {placeholder: string};
   /** The footer's buttons, primary action last. They are hidden while offline. */
   actions?: (ButtonProps | false)[];
-  /** Shown between the search field and the list, such as filters and sheets. */
+  /** The screen's sheets. */
   children?: ReactNode;
 }
 
 export function PagedListScreen<Item extends {id: string}>({
   title,
-  headerTrailing,
   search,
   actions,
   children,
@@ -50,7 +47,7 @@ export function PagedListScreen<Item extends {id: string}>({
 
   return (
     <Screen
-      header={<ScreenHeader title={title} trailing={isOnline && (headerTrailing ?? countPill)} />}
+      header={<ScreenHeader title={title} trailing={isOnline && countPill} />}
       actions={isOnline ? actions : []}
       isScrollable={false}>
       <ConnectionGate>

@@ -11,6 +11,7 @@ import {StatusPill} from '../../../../components/StatusPill';
 import {TextButton} from '../../../../components/TextButton';
 import {useFormatter} from '../../../../context/LocaleContext';
 import {joinParts} from '../../../../i18n/joinParts';
+import {preventLineBreaks} from '../../../../i18n/preventLineBreaks';
 import {useReversePaymentMutation} from '../../../../redux/endpoints/reviewEndpoints';
 
 const METHOD_ICONS = {
@@ -35,7 +36,9 @@ function BalanceRow({ticket: {balance, dueDate}}: Pick<Props, 'ticket'>): ReactE
       tone={balanceCents < 0 ? 'warning' : 'accent'}
       title={t(balanceCents < 0 ? 'review.payments.refundDue' : 'review.payments.balance')}
       subtitle={
-        balanceCents > 0 && dueDate && t('review.payments.due', {date: formatDate(dueDate)})
+        balanceCents > 0 &&
+        dueDate &&
+        t('review.payments.due', {date: preventLineBreaks(formatDate(dueDate))})
       }
       trailing={
         <AppText variant="title">{formatAmount(formatCents(Math.abs(balanceCents)))}</AppText>
@@ -61,11 +64,16 @@ export function PaymentLedger({ticket, payments}: Props): ReactElement {
             icon={METHOD_ICONS[payment.method]}
             tone={reversedIds.includes(payment.id) ? 'neutral' : 'success'}
             title={formatAmount(payment.amount)}
-            subtitle={joinParts([
-              t(`review.payments.methods.${payment.method}`),
-              formatShortDate(payment.paidAt),
-              payment.note,
-            ])}
+            subtitle={joinParts(
+              [
+                joinParts([
+                  t(`review.payments.methods.${payment.method}`),
+                  formatShortDate(payment.paidAt),
+                ]),
+                payment.note,
+              ],
+              '\n',
+            )}
             trailing={
               reversedIds.includes(payment.id) ? (
                 <StatusPill tone="neutral" icon="undo" label={t('review.reverse.done')} />

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useFormatter} from '../../../../context/LocaleContext';
 import {useToday} from '../../../../hooks/useToday';
 import {useGetTicketStatisticsQuery} from '../../../../redux/endpoints/reviewEndpoints';
-import {useRefetchOnDownload} from '../useRefetchOnDownload';
+import {useRefetchOnDownload} from '../../useRefetchOnDownload';
 import {TotalsCard} from './TotalsCard';
 
 export function TodayCard(): ReactElement {

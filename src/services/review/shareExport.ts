@@ -3,18 +3,21 @@ import {getLocalDateTime} from '@curbmark/domain/time';
 import {ServiceError} from '../errors';
 import type {ServiceContext} from '../ServiceContext';
 
-/** Downloads the matching tickets as CSV, straight to a file, and opens the share sheet. */
-export async function shareTicketExport(
+export type ExportRequest =
+  {resource: 'passes'; criteria: {eventId: string}} | {resource: 'tickets'; criteria: TicketSearch};
+
+/** Downloads the matching records as CSV, straight to a file, and opens the share sheet. */
+export async function shareExport(
   {api, capabilities: {shareSheet}, clock, sessionStore}: ServiceContext,
-  criteria: TicketSearch,
+  {resource, criteria}: ExportRequest,
   timeZone: string,
 ): Promise<void> {
   // The time keeps a second export from replacing a file that another app has yet to read.
   const timestamp = getLocalDateTime(clock.getCurrentTime(), timeZone).replace(/\D/g, '-');
-  const fileName = `tickets-${timestamp}.csv`;
+  const fileName = `${resource}-${timestamp}.csv`;
   const status = await shareSheet
     .downloadFile({
-      url: api.getUri({url: '/exports/tickets.csv', params: criteria}),
+      url: api.getUri({url: `/exports/${resource}.csv`, params: criteria}),
       headers: {Authorization: `Bearer ${sessionStore.getToken()}`},
       fileName,
     })

@@ -1,10 +1,10 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
-import {useServices} from '../../../context/ServicesContext';
+import {useServices} from '../../context/ServicesContext';
 
 /** Refetches a server query after a download has changed `topic`, once the screen is in view. */
 export function useRefetchOnDownload(
-  topic: 'tickets' | 'reports',
+  topic: 'passes' | 'reports' | 'tickets',
   {refetch, isFetching}: {refetch(): unknown; isFetching: boolean},
 ): void {
   const {changes} = useServices();
