@@ -18,7 +18,7 @@ type RecordToSave = {
   };
 }[ReferenceResource];
 
-/** Each resource name is the tag of that resource's lists. */
+/** Each resource name is a tag type. A resource's lists have the tag ID 'LIST'. */
 export const adminApi = serverApi.enhanceEndpoints({addTagTypes: REFERENCE_RESOURCE_NAMES});
 
 // Each write starts a download, because this device has no socket in return-to-base mode.
@@ -42,7 +42,7 @@ export const {
           const params = {...queryArg, cursor: pageParam};
           return (await api.get(`/reference/${resource}`, {params})).data;
         }),
-        providesTags: [resource],
+        providesTags: [{type: resource, id: 'LIST'}],
       });
 
     return {
@@ -68,7 +68,8 @@ export const {
           syncService.downloadChanges();
           return null;
         }),
-        invalidatesTags: (_result, _error, {resource}) => [resource],
+        // A refetch of the deleted record would show an error while its screen closes.
+        invalidatesTags: (_result, _error, {resource}) => [{type: resource, id: 'LIST'}],
       }),
       getSettings: build.query<Settings, void>({
         queryFn: callService(async ({api}) => (await api.get('/settings')).data),

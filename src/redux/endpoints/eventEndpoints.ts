@@ -13,7 +13,7 @@ export const {
   endpoints: build => ({
     getEventSummary: build.query<EventSummary, string>({
       queryFn: callService(async ({api}, id) => (await api.get(`/events/${id}/summary`)).data),
-      providesTags: ['events', 'passes'],
+      providesTags: ['events', {type: 'passes', id: 'LIST'}],
     }),
     listConflicts: build.query<Conflict[], string>({
       queryFn: callService(

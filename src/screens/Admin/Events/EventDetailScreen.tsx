@@ -1,5 +1,5 @@
 import {SECOND_MS} from '@curbmark/domain/time';
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ListRow} from '../../../components/ListRow';
 import {QueryView} from '../../../components/QueryView';
@@ -7,6 +7,7 @@ import {RowGroup} from '../../../components/RowGroup';
 import {Screen} from '../../../components/Screen';
 import {ScreenHeader} from '../../../components/ScreenHeader';
 import {useToast} from '../../../context/ToastContext';
+import {useAppSelector} from '../../../hooks/useAppSelector';
 import {useIsScreenActive} from '../../../hooks/useIsScreenActive';
 import type {ScreenProps} from '../../../navigation/routes';
 import {useDeleteRecordMutation} from '../../../redux/endpoints/adminEndpoints';
@@ -14,8 +15,10 @@ import {
   useGetEventSummaryQuery,
   useListConflictsQuery,
 } from '../../../redux/endpoints/eventEndpoints';
+import {selectIsOnline} from '../../../redux/slices/syncSlice';
 import {ConnectionGate} from '../components/ConnectionGate';
 import {DeleteButton} from '../components/DeleteButton';
+import {AddPassesSheet} from './components/AddPassesSheet';
 import {EventTotalsCard} from './components/EventTotalsCard';
 import {GateCounts} from './components/GateCounts';
 
@@ -25,6 +28,8 @@ export function EventDetailScreen({navigation, route}: ScreenProps<'EventDetail'
   const {t} = useTranslation();
   const showToast = useToast();
   const {eventId} = route.params;
+  const isOnline = useAppSelector(selectIsOnline);
+  const [isAdding, setIsAdding] = useState(false);
   const pollingInterval = useIsScreenActive() ? POLLING_INTERVAL_MS : 0;
   const query = useGetEventSummaryQuery(eventId, {pollingInterval});
   const {data: conflicts} = useListConflictsQuery(eventId, {pollingInterval});
@@ -37,7 +42,11 @@ export function EventDetailScreen({navigation, route}: ScreenProps<'EventDetail'
   }
 
   return (
-    <Screen header={<ScreenHeader title={t('events.detailTitle')} />}>
+    <Screen
+      header={<ScreenHeader title={t('events.detailTitle')} />}
+      actions={[
+        isOnline && {label: t('events.passes.add'), icon: 'plus', onPress: () => setIsAdding(true)},
+      ]}>
       <ConnectionGate>
         <QueryView query={query}>
           {summary => (
@@ -72,6 +81,7 @@ export function EventDetailScreen({navigation, route}: ScreenProps<'EventDetail'
             </>
           )}
         </QueryView>
+        {isAdding && <AddPassesSheet eventId={eventId} onClose={() => setIsAdding(false)} />}
       </ConnectionGate>
     </Screen>
   );

@@ -16,6 +16,8 @@ export function PassBatchScreen({route}: ScreenProps<'PassBatch'>): ReactElement
     <FormScreen
       title={t('events.batch.title')}
       form={form}
+      saveLabel={t('events.batch.action')}
+      getSavedText={({count}) => t('events.batch.generated', {count})}
       onSave={batch => generatePasses({...batch, eventId: route.params.eventId}).unwrap()}>
       <FormTextField
         control={form.control}

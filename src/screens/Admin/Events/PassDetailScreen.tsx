@@ -1,40 +1,58 @@
 import type {Pass} from '@curbmark/domain/event';
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
-import {AppText} from '../../../components/AppText';
-import type {ButtonProps} from '../../../components/Button';
-import {Card} from '../../../components/Card';
-import {QrCode} from '../../../components/QrCode';
+import {Banner} from '../../../components/Banner';
+import {Button, type ButtonProps} from '../../../components/Button';
+import {ListRow} from '../../../components/ListRow';
 import {QueryView} from '../../../components/QueryView';
+import {RowGroup} from '../../../components/RowGroup';
 import {Screen} from '../../../components/Screen';
 import {ScreenHeader} from '../../../components/ScreenHeader';
+import {useFormatter} from '../../../context/LocaleContext';
 import {useServices} from '../../../context/ServicesContext';
 import {useToast} from '../../../context/ToastContext';
+import {useAppSelector} from '../../../hooks/useAppSelector';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
-import {useFormatter} from '../../../context/LocaleContext';
 import type {ScreenProps} from '../../../navigation/routes';
-import {useDeleteRecordMutation} from '../../../redux/endpoints/adminEndpoints';
+import {
+  useDeleteRecordMutation,
+  useSaveRecordMutation,
+} from '../../../redux/endpoints/adminEndpoints';
 import {useGetPassQuery} from '../../../redux/endpoints/eventEndpoints';
+import {selectIsOnline} from '../../../redux/slices/syncSlice';
 import {ConnectionGate} from '../components/ConnectionGate';
 import {DeleteButton} from '../components/DeleteButton';
+import {useRefetchOnDownload} from '../useRefetchOnDownload';
 import {AdmissionBanner} from './components/AdmissionBanner';
+import {PassCard} from './components/PassCard';
 import {PassStatusPill} from './components/PassStatusPill';
-
-const QR_CODE_SIZE = 240;
 
 export function PassDetailScreen({navigation, route}: ScreenProps<'PassDetail'>): ReactElement {
   const {t} = useTranslation();
+  const {formatDateTime} = useFormatter();
   const showToast = useToast();
-  const {printService} = useServices();
+  const {clock, printService} = useServices();
+  const isOnline = useAppSelector(selectIsOnline);
   const {event, passId} = route.params;
-  const timeText = useFormatter().formatDateTime(event.startsAt);
+  const eventTexts = {eventName: event.name, timeText: formatDateTime(event.startsAt)};
   const query = useGetPassQuery(passId);
+  useRefetchOnDownload('passes', query);
+  const [saveRecord] = useSaveRecordMutation();
   const [deleteRecord] = useDeleteRecordMutation();
+  const [printFailure, setPrintFailure] = useState<string | null>(null);
+
   const [printPass, isPrinting] = useAsyncAction(async (code: string) => {
-    await printService.printPass({eventName: event.name, timeText, code});
+    setPrintFailure(null);
+    await printService.printPass({...eventTexts, code});
     showToast({tone: 'success', text: t('events.passes.printed')});
-  });
+  }, setPrintFailure);
+
+  const [saveRevocation, isSaving] = useAsyncAction(
+    async (pass: Pass, revokedAt: string | null) => {
+      setPrintFailure(null);
+      await saveRecord({resource: 'passes', record: {...pass, revokedAt}}).unwrap();
+    },
+  );
 
   async function deletePass(): Promise<void> {
     await deleteRecord({resource: 'passes', id: passId}).unwrap();
@@ -42,13 +60,18 @@ export function PassDetailScreen({navigation, route}: ScreenProps<'PassDetail'>)
     navigation.popTo('Passes', {event});
   }
 
+  function openPrinterSetup(): void {
+    setPrintFailure(null);
+    navigation.navigate('PrinterSetup');
+  }
+
   function listActions(pass: Pass): ButtonProps[] {
     return [
       {
-        label: t('common.edit'),
-        icon: 'pencil',
-        variant: 'secondary',
-        onPress: () => navigation.navigate('PassForm', {eventId: event.id, pass}),
+        label: t('events.passes.revoke'),
+        variant: 'dangerSecondary',
+        isLoading: isSaving,
+        onPress: () => saveRevocation(pass, clock.getCurrentTime().toISOString()),
       },
       {
         label: t('events.passes.print'),
@@ -60,33 +83,59 @@ export function PassDetailScreen({navigation, route}: ScreenProps<'PassDetail'>)
   }
 
   return (
+    // The key returns to the top of the page, where a banner appears.
     <Screen
+      key={`${printFailure} ${Boolean(query.data?.revokedAt)}`}
       header={
         <ScreenHeader
           title={t('events.passes.detailTitle')}
           trailing={query.data && <PassStatusPill pass={query.data} />}
         />
       }
-      actions={query.data && listActions(query.data)}>
+      actions={isOnline && query.data?.revokedAt === null ? listActions(query.data) : []}>
       <ConnectionGate>
+        {printFailure !== null && (
+          <Banner
+            tone="danger"
+            icon="printer-alert"
+            title={t('events.passes.printFailed')}
+            message={printFailure}>
+            <Button variant="secondary" label={t('printing.title')} onPress={openPrinterSetup} />
+          </Banner>
+        )}
         <QueryView query={query}>
-          {({code, usedAt, usedByDeviceId}) => (
+          {pass => (
             <>
-              {usedAt && (
-                <AdmissionBanner passId={passId} usedAt={usedAt} deviceId={usedByDeviceId} />
+              {pass.revokedAt && (
+                <Banner
+                  tone="danger"
+                  icon="cancel"
+                  title={t('events.passes.revokedTitle')}
+                  message={t('events.passes.revokedAt', {time: formatDateTime(pass.revokedAt)})}>
+                  <Button
+                    variant="secondary"
+                    icon="undo"
+                    label={t('events.passes.restore')}
+                    isLoading={isSaving}
+                    onPress={() => saveRevocation(pass, null)}
+                  />
+                </Banner>
               )}
-              <Card style={styles.pass}>
-                <AppText variant="title" isCentered>
-                  {event.name}
-                </AppText>
-                <AppText color="textMuted" isCentered>
-                  {timeText}
-                </AppText>
-                <QrCode value={code} size={QR_CODE_SIZE} />
-                <AppText variant="mono" isCentered selectable style={styles.code}>
-                  {code}
-                </AppText>
-              </Card>
+              {pass.usedAt && (
+                <AdmissionBanner
+                  passId={passId}
+                  usedAt={pass.usedAt}
+                  deviceId={pass.usedByDeviceId}
+                />
+              )}
+              <PassCard {...eventTexts} code={pass.code} />
+              <RowGroup>
+                <ListRow
+                  icon="pencil"
+                  title={t('events.passes.editTitle')}
+                  onPress={() => navigation.navigate('PassForm', {eventId: event.id, pass})}
+                />
+              </RowGroup>
               <DeleteButton
                 title={t('events.passes.deleteTitle')}
                 message={t('events.passes.deleteMessage')}
@@ -99,8 +148,3 @@ export function PassDetailScreen({navigation, route}: ScreenProps<'PassDetail'>)
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  pass: {alignItems: 'center', gap: 6},
-  code: {maxWidth: '100%'},
-});

@@ -5,18 +5,25 @@ import {AppText} from '../../../../components/AppText';
 import {ListRow} from '../../../../components/ListRow';
 import {RowGroup} from '../../../../components/RowGroup';
 import {useFormatter} from '../../../../context/LocaleContext';
+import {joinParts} from '../../../../i18n/joinParts';
 
 export function GateCounts({gates}: Pick<EventSummary, 'gates'>): ReactElement {
   const {t} = useTranslation();
   const {formatCount} = useFormatter();
   return (
     <RowGroup title={t('events.gates.title')}>
-      {gates.map(({deviceId, admitCount, ...refusalCounts}) => (
+      {gates.map(({deviceId, admitCount, alreadyUsedCount, invalidCount}) => (
         <ListRow
           key={deviceId}
           icon="cellphone"
           title={t('common.device', {deviceId})}
-          subtitle={t('events.gates.refusals', refusalCounts)}
+          subtitle={joinParts(
+            [
+              t('events.gates.alreadyUsed', {total: alreadyUsedCount}),
+              t('events.gates.invalid', {total: invalidCount}),
+            ],
+            '\n',
+          )}
           trailing={
             <>
               <AppText variant="title">{formatCount(admitCount)}</AppText>
