@@ -47,6 +47,14 @@ it('lets the supervisor choose between two fine columns', async () => {
   expect(await screen.findByText('$95.00')).toBeOnTheScreen();
 });
 
+it('says why there is no preview while a column is missing', async () => {
+  await chooseFile('Permits', PERMIT_FILE.replace('Zone', 'Parks in'));
+
+  await pressButton('Show preview');
+
+  expect(await screen.findByText('Check the fields marked in red.')).toBeOnTheScreen();
+});
+
 it('lets the supervisor choose the order of ambiguous dates', async () => {
   await chooseFile('Permits', 'Plate,Zone,From,To\nABC123,Downtown,01/01/2027,01/06/2027');
 

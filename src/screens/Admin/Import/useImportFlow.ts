@@ -6,6 +6,7 @@ import {
 } from '@curbmark/domain/imports';
 import {useNavigation} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
 import type {PickedDocument} from '../../../capabilities/DocumentPicker';
 import {useServices} from '../../../context/ServicesContext';
 import {useToast} from '../../../context/ToastContext';
@@ -59,6 +60,7 @@ export function hasChoices({layout}: ImportReport): boolean {
 }
 
 export function useImportFlow(target: RootStackParams['Import']): ImportFlow {
+  const {t} = useTranslation();
   const navigation = useNavigation();
   const showToast = useToast();
   const {documentPicker} = useServices().capabilities;
@@ -109,7 +111,12 @@ export function useImportFlow(target: RootStackParams['Import']): ImportFlow {
     const checked = current.isReportStale
       ? await checkFile(current.document, current.options)
       : current;
-    return {...checked, step: needsChoice(checked.report) ? 'columns' : 'preview'};
+    if (needsChoice(checked.report)) {
+      // The field with the error may be scrolled out of view.
+      showToast({tone: 'warning', text: t('admin.invalidForm')});
+      return {...checked, step: 'columns'};
+    }
+    return {...checked, step: 'preview'};
   }
 
   async function importRows(current: ImportState): Promise<ImportState> {
