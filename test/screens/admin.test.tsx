@@ -194,6 +194,15 @@ describe('operator settings', () => {
     expect(await screen.findByText('Pay at the harbor office.')).toBeOnTheScreen();
   });
 
+  it('keeps the sample ticket while a retention field is empty', async () => {
+    await renderAdmin('Operator settings');
+
+    await fillField('Days to keep camera plate reads', '');
+    await fillField('Notice', 'Pay at the harbor office.');
+
+    expect(await screen.findByText('Pay at the harbor office.')).toBeOnTheScreen();
+  });
+
   it('keeps a setting that another supervisor changed meanwhile', async () => {
     const {backend, listRecords} = await renderAdmin('Operator settings');
     await fillField('Days to keep camera plate reads', '7');

@@ -5,6 +5,12 @@ import {useTranslation} from 'react-i18next';
 import {PrintedTicketPreview} from '../../../components/tickets/PrintedTicketPreview';
 import {SettingsSection} from './SettingsSection';
 
+/**
+ * Retention is not printed. With its real values, clearing a retention field would collapse the
+ * sample above it and move the focused field.
+ */
+const PLACEHOLDER_RETENTION = {plateReadRetentionDays: 1, sessionRetentionDays: 1};
+
 export function TicketPreviewSection({
   control,
 }: {
@@ -14,7 +20,10 @@ export function TicketPreviewSection({
   // The preview encodes a QR code, which must not delay typing.
   const values = useDeferredValue(useWatch({control}));
   const preview = useMemo(() => {
-    const {data: settings} = completeSettingsSchema.safeParse(values);
+    const {data: settings} = completeSettingsSchema.safeParse({
+      ...values,
+      ...PLACEHOLDER_RETENTION,
+    });
     return settings && <PrintedTicketPreview settings={settings} />;
   }, [values]);
   return (
