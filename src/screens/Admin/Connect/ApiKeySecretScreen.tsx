@@ -29,7 +29,7 @@ export function ApiKeySecretScreen({navigation, route}: ScreenProps<'ApiKeySecre
   const [shareSecret] = useAsyncAction(() => capabilities.shareSheet.shareText(secret));
   return (
     <Screen
-      header={<ScreenHeader title={name} />}
+      header={<ScreenHeader title={t('connect.editTitle')} />}
       actions={[
         {label: t('common.done'), variant: 'secondary', onPress: navigation.goBack},
         {label: t('connect.secret.share'), icon: 'share-variant', onPress: shareSecret},
@@ -40,7 +40,7 @@ export function ApiKeySecretScreen({navigation, route}: ScreenProps<'ApiKeySecre
         title={t('connect.secret.title')}
         message={t('connect.secret.message')}
       />
-      <SelectableValue label={t('connect.editTitle')} value={secret} />
+      <SelectableValue label={name} value={secret} />
       <SelectableValue label={t('connect.secret.serverAddress')} value={capabilities.http.apiUrl} />
       <SelectableValue label={t('connect.secret.reference')} value={api.getUri({url: '/docs'})} />
     </Screen>

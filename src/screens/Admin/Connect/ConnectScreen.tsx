@@ -8,6 +8,7 @@ import {RowGroup} from '../../../components/RowGroup';
 import {Screen} from '../../../components/Screen';
 import {ScreenHeader} from '../../../components/ScreenHeader';
 import {useAppSelector} from '../../../hooks/useAppSelector';
+import {useIsScreenActive} from '../../../hooks/useIsScreenActive';
 import type {ScreenProps} from '../../../navigation/routes';
 import {useListApiKeysQuery} from '../../../redux/endpoints/apiKeyEndpoints';
 import {selectIsOnline} from '../../../redux/slices/syncSlice';
@@ -53,7 +54,8 @@ function ApiKeyGroups({apiKeys}: {apiKeys: ApiKey[]}): ReactElement {
 export function ConnectScreen({navigation}: ScreenProps<'Connect'>): ReactElement {
   const {t} = useTranslation();
   const isOnline = useAppSelector(selectIsOnline);
-  const query = useListApiKeysQuery(undefined, {pollingInterval: POLL_INTERVAL_MS});
+  const pollingInterval = useIsScreenActive() ? POLL_INTERVAL_MS : 0;
+  const query = useListApiKeysQuery(undefined, {pollingInterval});
   return (
     <Screen
       header={<ScreenHeader title={t('connect.title')} />}
