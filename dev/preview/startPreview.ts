@@ -11,6 +11,8 @@ export interface PreviewOptions {
   port: number;
   /** Previews that run at the same time need separate caches. */
   cacheDirectory?: string;
+  /** Whether an open page applies source edits. True by default. */
+  hasHotReload?: boolean;
 }
 
 /** Reanimated needs its Babel plugin in a browser too. */
@@ -39,6 +41,7 @@ export async function startPreview({
   controlUrl,
   port,
   cacheDirectory,
+  hasHotReload = true,
 }: PreviewOptions): Promise<string> {
   const server = await createServer({
     configFile: false,
@@ -54,6 +57,7 @@ export async function startPreview({
       host: '127.0.0.1',
       port,
       strictPort: true,
+      hmr: hasHotReload,
       proxy: {
         '/api/': {target: apiUrl, ws: true, rewrite: url => url.replace('/api', '')},
         '/control/': {target: controlUrl, rewrite: url => url.replace('/control', '')},
