@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useIsLargeText} from '../hooks/useIsLargeText';
 import type {SyncSummaryOptions} from '../hooks/useSyncSummary';
 import {SIZES} from '../theme/sizes';
 import {COMPACT_FONT_SCALE} from '../theme/typography';
@@ -19,6 +20,8 @@ interface Props extends SyncSummaryOptions {
 
 /** The header of a tab. */
 export function HomeHeader({title, subtitle, titleAction, isConnectionShown}: Props): ReactElement {
+  const isLargeText = useIsLargeText();
+  const titlesStyle = [styles.titles, isLargeText ? styles.largeTitles : styles.compactTitles];
   const titles = (
     <>
       <Row gap={0}>
@@ -41,19 +44,21 @@ export function HomeHeader({title, subtitle, titleAction, isConnectionShown}: Pr
     </>
   );
   return (
-    <Row gap={0} style={styles.header}>
+    <Row gap={0} isWrapping={isLargeText} style={styles.header}>
       {titleAction ? (
         <Touchable
           accessibilityHint={titleAction.hint}
           onPress={titleAction.onPress}
-          style={styles.titles}>
+          style={titlesStyle}>
           {titles}
         </Touchable>
       ) : (
-        <View style={styles.titles}>{titles}</View>
+        <View style={titlesStyle}>{titles}</View>
       )}
-      <SyncBadge isConnectionShown={isConnectionShown} />
-      <PrinterIndicator />
+      <Row gap={0}>
+        <SyncBadge isConnectionShown={isConnectionShown} />
+        <PrinterIndicator />
+      </Row>
     </Row>
   );
 }
@@ -61,9 +66,11 @@ export function HomeHeader({title, subtitle, titleAction, isConnectionShown}: Pr
 const styles = StyleSheet.create({
   header: {minHeight: 60, paddingHorizontal: SIZES.pageMargin, paddingVertical: 6},
   titles: {
-    flex: 1,
     justifyContent: 'center',
     minHeight: SIZES.touchTarget,
     marginRight: SIZES.smallGap,
   },
+  compactTitles: {flex: 1},
+  // The badges wrap below the titles rather than breaking a word.
+  largeTitles: {flexGrow: 1, maxWidth: '100%'},
 });

@@ -1,5 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useIsLargeText} from '../hooks/useIsLargeText';
 import {SIZES} from '../theme/sizes';
 import {AppText} from './AppText';
 import {Card} from './Card';
@@ -14,11 +15,12 @@ interface Props {
 
 /** A card of ListRows. */
 export function RowGroup({title, action, children}: Props): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <Card style={styles.card}>
       {title !== undefined && (
-        <Row isSpread style={styles.header}>
-          <AppText variant="bodyStrong" role="heading">
+        <Row isSpread isWrapping={isLargeText} style={styles.header}>
+          <AppText variant="bodyStrong" role="heading" style={styles.title}>
             {title}
           </AppText>
           {action}
@@ -34,6 +36,7 @@ export function RowGroup({title, action, children}: Props): ReactElement {
 const styles = StyleSheet.create({
   card: {paddingVertical: 2, gap: 0},
   header: {minHeight: SIZES.touchTarget, marginBottom: -SIZES.gap, zIndex: 1},
+  title: {paddingVertical: SIZES.gap},
   // Every row draws a divider above itself; these two styles clip the first one.
   clip: {overflow: 'hidden'},
   rows: {marginTop: -1},

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useColors} from '../context/ThemeContext';
+import {useIsLargeText} from '../hooks/useIsLargeText';
 import {COMPACT_FONT_SCALE} from '../theme/typography';
 import {AppText} from './AppText';
 import {Card} from './Card';
@@ -15,6 +16,7 @@ interface Props {
 
 export function SummaryCard({title, detail, counters}: Props): ReactElement {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   return (
     <Card fill="gradientEnd" style={styles.card}>
       <GradientFill />
@@ -26,7 +28,7 @@ export function SummaryCard({title, detail, counters}: Props): ReactElement {
           {detail}
         </AppText>
       </Row>
-      <Row gap={0}>
+      <Row gap={0} isWrapping={isLargeText}>
         {counters.map(({label, value}, index) => (
           <View
             key={label}
@@ -34,7 +36,7 @@ export function SummaryCard({title, detail, counters}: Props): ReactElement {
             aria-label={`${label}: ${value}`}
             style={[
               styles.counter,
-              index > 0 && styles.divided,
+              isLargeText ? styles.gridCell : index > 0 && styles.divided,
               {borderColor: colors.onFillSubtle},
             ]}>
             <AppText
@@ -61,5 +63,6 @@ export function SummaryCard({title, detail, counters}: Props): ReactElement {
 const styles = StyleSheet.create({
   card: {gap: 10},
   counter: {flexGrow: 1, flexShrink: 1, paddingHorizontal: 2},
+  gridCell: {flexBasis: '40%', paddingVertical: 4},
   divided: {borderLeftWidth: 1},
 });

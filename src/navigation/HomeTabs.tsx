@@ -106,7 +106,7 @@ export function HomeTabs(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  badge: {top: -6, end: -8},
+  badge: {top: -6, end: -8, lineHeight: 18},
   bar: {paddingTop: 4, borderTopWidth: 1, elevation: 0},
   // The font file carries the weight. Another `fontWeight` would select the system font on Android.
   label: {...TEXT_STYLES.small, fontWeight: 'normal'},

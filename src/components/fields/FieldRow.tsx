@@ -1,5 +1,7 @@
 import {Children, type ReactElement, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useIsLargeText} from '../../hooks/useIsLargeText';
+import {SIZES} from '../../theme/sizes';
 import {Row} from '../Row';
 
 interface Props {
@@ -8,7 +10,11 @@ interface Props {
   children: ReactNode;
 }
 
+/** Fields side by side, or one below the other at a large font scale. */
 export function FieldRow({weights = [], children}: Props): ReactElement {
+  if (useIsLargeText()) {
+    return <View style={styles.column}>{children}</View>;
+  }
   return (
     <Row style={styles.row}>
       {Children.map(children, (child, index) => (
@@ -19,5 +25,6 @@ export function FieldRow({weights = [], children}: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  column: {gap: SIZES.gap},
   row: {alignItems: 'flex-start'},
 });

@@ -44,7 +44,9 @@ export function PickerField<Value extends string>({
               </AppText>
             )}
           </Row>
-          <Icon name="menu-down" color="textMuted" />
+          <View style={styles.arrow}>
+            <Icon name="menu-down" color="textMuted" />
+          </View>
         </FieldBox>
         <Picker<Value | ''>
           accessibilityLabel={fieldProps.label}
@@ -64,6 +66,8 @@ export function PickerField<Value extends string>({
 
 const styles = StyleSheet.create({
   value: {flexGrow: 1, flexShrink: 1},
+  // The glyph has wide margins of its own.
+  arrow: {marginLeft: -8, marginRight: -2},
   // TalkBack skips a view whose opacity is 0.
   picker: {width: '100%', height: '100%', opacity: 0.01},
 });

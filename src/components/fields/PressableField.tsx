@@ -1,5 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
+import {useIsLargeText} from '../../hooks/useIsLargeText';
 import {Icon, type IconName} from '../Icon';
 import {Row} from '../Row';
 import {Touchable} from '../Touchable';
@@ -22,11 +23,12 @@ export function PressableField({
   children,
   ...fieldProps
 }: Props): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <Field {...fieldProps}>
       <Touchable aria-label={fieldProps.label} aria-valuetext={valueText} onPress={() => onPress()}>
         <FieldBox hasError={Boolean(fieldProps.error)}>
-          <Row isSpread style={styles.value}>
+          <Row isSpread isWrapping={isLargeText} style={styles.value}>
             {children}
           </Row>
           <Icon name={icon} color="textMuted" size={22} />

@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {COMPACT_FONT_SCALE} from '../../theme/typography';
 import {IconButton} from '../IconButton';
 import {TextField, type TextFieldProps} from './TextField';
 
@@ -20,6 +21,7 @@ export function SearchField(props: Props): ReactElement {
       autoCorrect={false}
       returnKeyType="search"
       maxLength={100}
+      maxFontSizeMultiplier={COMPACT_FONT_SCALE}
       trailing={
         props.value !== '' && (
           <IconButton

@@ -1,7 +1,8 @@
 import {useContext, useState, type ReactElement, type ReactNode, type Ref} from 'react';
-import {StyleSheet, TextInput, View, type TextInputProps} from 'react-native';
+import {StyleSheet, TextInput, useWindowDimensions, View, type TextInputProps} from 'react-native';
 import {useServices} from '../../context/ServicesContext';
 import {useColors} from '../../context/ThemeContext';
+import {fitFontSize} from '../../theme/fitFontSize';
 import {SIZES} from '../../theme/sizes';
 import {TEXT_STYLES, type TextVariant} from '../../theme/typography';
 import {Icon, type IconName} from '../Icon';
@@ -44,7 +45,15 @@ export function TextField({
   const {SheetTextInput} = useServices().capabilities;
   const Input = useContext(IsInSheetContext) ? SheetTextInput : TextInput;
   const [isFocused, setIsFocused] = useState(false);
-  const {fontFamily, fontSize} = TEXT_STYLES[inputProps.value ? variant : 'input'];
+  const [availableWidth, setAvailableWidth] = useState(Infinity);
+  const {fontScale} = useWindowDimensions();
+  const characterCount = inputProps.value?.length ?? 0;
+  const shownVariant = characterCount > 0 ? variant : 'input';
+  const {fontFamily, fontSize} = TEXT_STYLES[shownVariant];
+  // A plate or a code must show whole, so that the user can compare it with the original.
+  const fittedSize = shownVariant.startsWith('mono')
+    ? fitFontSize({fontSize, fontScale, characterCount, availableWidth})
+    : fontSize;
 
   return (
     <Field label={label} isLabelHidden={isLabelHidden} hint={hint} error={error} style={style}>
@@ -64,7 +73,12 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, {fontFamily, fontSize, color: colors.text}]}
+          onLayout={event => setAvailableWidth(event.nativeEvent.layout.width)}
+          style={[
+            styles.input,
+            inputProps.multiline && styles.multiline,
+            {fontFamily, fontSize: fittedSize, color: colors.text},
+          ]}
         />
         {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
       </FieldBox>
@@ -78,7 +92,8 @@ const styles = StyleSheet.create({
     minWidth: 0,
     minHeight: SIZES.touchTarget,
     paddingHorizontal: 0,
-    paddingVertical: 10,
+    paddingVertical: 4,
   },
+  multiline: {paddingVertical: 10},
   trailing: {flexDirection: 'row', marginLeft: -SIZES.smallGap, marginRight: -SIZES.gap},
 });

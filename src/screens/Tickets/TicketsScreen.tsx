@@ -87,10 +87,12 @@ export function TicketsScreen({navigation}: TabProps<'Tickets'>): ReactElement {
         value={period}
         onChange={setPeriod}
       />
-      {period === 'dates' && <DateRangeField range={range} onChange={setRange} />}
       <QueryView query={query}>
         {tickets => (
           <CardList
+            header={
+              period === 'dates' ? <DateRangeField range={range} onChange={setRange} /> : undefined
+            }
             items={tickets}
             renderRow={ticket => (
               <TicketRow

@@ -3,7 +3,7 @@ import {MINUTE_MS} from '@curbmark/domain/time';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {RowGroup} from '../../../components/RowGroup';
 import {ConfirmSheet} from '../../../components/sheets/ConfirmSheet';
 import {TicketRow} from '../../../components/tickets/TicketRow';
 import {useCurrentTime} from '../../../hooks/useCurrentTime';
@@ -31,7 +31,7 @@ export function UnprintedTicketsSheet({tickets, onEndShift, onClose}: Props): Re
       message={t('printing.unprinted.message')}
       confirmAction={{label: t('printing.unprinted.confirm'), onPress: onEndShift}}
       onClose={onClose}>
-      <View>
+      <RowGroup>
         {tickets.map(ticket => (
           <TicketRow
             key={ticket.id}
@@ -41,7 +41,7 @@ export function UnprintedTicketsSheet({tickets, onEndShift, onClose}: Props): Re
             onPress={() => openTicket(ticket.id)}
           />
         ))}
-      </View>
+      </RowGroup>
     </ConfirmSheet>
   );
 }

@@ -12,6 +12,7 @@ import {useCurrentTime} from '../../../hooks/useCurrentTime';
 import {useSession} from '../../../hooks/useSession';
 import {useTimeZone} from '../../../hooks/useTimeZone';
 import {SIZES} from '../../../theme/sizes';
+import {COMPACT_FONT_SCALE} from '../../../theme/typography';
 
 function getDayPeriod(hour: number): 'morning' | 'afternoon' | 'evening' {
   if (hour < 12) {
@@ -43,10 +44,10 @@ export function GreetingHeader(): ReactElement {
         </AppText>
       </View>
       <View style={styles.text}>
-        <AppText variant="title" role="heading">
+        <AppText variant="title" role="heading" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
           {t(`shift.greetings.${getDayPeriod(localTime.getHours())}`)}
         </AppText>
-        <AppText variant="caption" color="textMuted">
+        <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
           {t('common.officerWithBadge', {name: officer.name, badgeNo: officer.badgeNo})}
         </AppText>
       </View>

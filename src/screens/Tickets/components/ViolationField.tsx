@@ -5,6 +5,7 @@ import {StyleSheet} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {PressableField} from '../../../components/fields/PressableField';
 import {useFormatter} from '../../../context/LocaleContext';
+import {useIsLargeText} from '../../../hooks/useIsLargeText';
 import {useListActiveViolationCodesQuery} from '../../../redux/endpoints/referenceEndpoints';
 import type {TicketControl} from './TicketControl';
 import {ViolationSheet} from './ViolationSheet';
@@ -15,6 +16,7 @@ export function ViolationField({control}: {control: TicketControl}): ReactElemen
   const {field, fieldState} = useController({control, name: 'violationCodeId'});
   const {data: violations = []} = useListActiveViolationCodesQuery();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isLargeText = useIsLargeText();
   const violation = violations.find(({id}) => id === field.value);
 
   function selectViolation(id: string): void {
@@ -31,7 +33,10 @@ export function ViolationField({control}: {control: TicketControl}): ReactElemen
         onPress={() => setIsSheetOpen(true)}>
         {violation ? (
           <>
-            <AppText variant="input" numberOfLines={2} style={styles.description}>
+            <AppText
+              variant="input"
+              numberOfLines={2}
+              style={isLargeText ? styles.largeDescription : styles.description}>
               <AppText variant="button">{violation.code}</AppText> {violation.description}
             </AppText>
             <AppText variant="button">{formatAmount(violation.fineAmount)}</AppText>
@@ -56,4 +61,6 @@ export function ViolationField({control}: {control: TicketControl}): ReactElemen
 
 const styles = StyleSheet.create({
   description: {flex: 1},
+  // The fine wraps below it.
+  largeDescription: {width: '100%'},
 });
