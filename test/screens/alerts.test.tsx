@@ -5,7 +5,7 @@ import {buildScofflawEntry} from '../support/builders';
 import {buildChalkDraft} from '../support/chalk';
 import {openChalkScreen} from '../support/chalkActions';
 import {renderApp} from '../support/renderApp';
-import {fillField, openTab, pressButton} from '../support/screenActions';
+import {fillField, openTab, pressButton, waitForSheetsToClose} from '../support/screenActions';
 
 async function raiseScofflawAlert({alertService, backend, plateCheckService, syncService}) {
   await backend.database.insertInto('scofflawEntries').values(buildScofflawEntry()).execute();
@@ -50,6 +50,17 @@ it('opens Plate Check from a notification while another screen is open', async (
   pressNotification(device);
 
   await expectPlateCheck();
+});
+
+it('closes an open sheet when a notification opens Plate Check', async () => {
+  const {device} = await renderApp({prepare: raiseScofflawAlert});
+  await openTab('More');
+  await pressButton(/Change zone/);
+  await screen.findByRole('heading', {name: 'Change zone'});
+
+  pressNotification(device);
+
+  await waitForSheetsToClose();
 });
 
 it('opens Plate Check from the notification that launched the app', async () => {

@@ -3,7 +3,13 @@ import {REVOKED_CODE, SPRING_FAIR_CODE, USED_CODE} from '../../dev/seed/samplePa
 import {seedGateActivity} from '../../dev/seed/seedEvents';
 import {ADMIT_DISPLAY_MS} from '../../src/screens/Entry/components/useGateScanner';
 import {renderGate} from '../support/renderGate';
-import {fillField, openTab, pressButton, selectOption} from '../support/screenActions';
+import {
+  fillField,
+  openTab,
+  pressButton,
+  pressHardwareBack,
+  selectOption,
+} from '../support/screenActions';
 import {startTestBackend} from '../support/testBackend';
 import {waitUntil} from '../support/waitUntil';
 
@@ -47,6 +53,31 @@ it('clears Admit without a tap', async () => {
   backend.clock.advanceTime(ADMIT_DISPLAY_MS);
 
   await waitUntil(() => expect(screen.queryByText('Scan next')).not.toBeOnTheScreen());
+});
+
+it('closes a refusal on the Back button', async () => {
+  const {showPass} = await renderGate();
+  await showPass('UNKNOWN');
+  await findResult('Invalid');
+
+  pressHardwareBack();
+
+  await waitUntil(() => expect(screen.queryByText('Scan next')).not.toBeOnTheScreen());
+});
+
+it('says so when an offline scan cannot be stored', async () => {
+  const {device} = await renderGate();
+  await screen.findByText('No scans yet');
+  device.network.networkType.setValue('offline');
+  const {executeSql} = device.sql;
+  device.sql.executeSql = (statement, parameters) =>
+    /^insert into "localScans"/.test(statement)
+      ? Promise.reject(new Error('database or disk is full'))
+      : executeSql(statement, parameters);
+
+  await sendWedgeKeys('CODE1');
+
+  expect(await screen.findByText(/This device is full/)).toBeOnTheScreen();
 });
 
 it('admits a valid pass after an invalid one without a tap', async () => {

@@ -4,7 +4,13 @@ import {createHeadlessStandIns} from '../../dev/backend/headlessDevice';
 import {OFFICER} from '../../dev/seed/testLogins';
 import {RIVERSIDE} from '../../dev/seed/town';
 import {launchApp, renderApp} from '../support/renderApp';
-import {fillField, openTab, pressButton, selectOption} from '../support/screenActions';
+import {
+  fillField,
+  openTab,
+  pressButton,
+  pressHardwareBack,
+  selectOption,
+} from '../support/screenActions';
 import {startTestBackend} from '../support/testBackend';
 import {waitUntil} from '../support/waitUntil';
 
@@ -35,6 +41,15 @@ it('says when the code is wrong', async () => {
   await fillField('Sign-in code', code === '000000' ? '000001' : '000000');
 
   expect(await screen.findByText(/That code is wrong or has expired/)).toBeOnTheScreen();
+});
+
+it('returns from the code to the e-mail address on the Back button', async () => {
+  await requestCode();
+  await screen.findByLabelText('Sign-in code');
+
+  pressHardwareBack();
+
+  expect(await screen.findByLabelText('E-mail')).toHaveDisplayValue(OFFICER.email);
 });
 
 it('opens in offline mode on a valid cached session', async () => {

@@ -1,10 +1,21 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {DeviceEventEmitter} from 'react-native';
+import {Sheet} from '../../src/components/sheets/Sheet';
 
 /** Presses the last match, because a sheet comes after the screen that it covers. */
 export async function pressButton(name) {
   fireEvent.press(
     (await screen.findAllByRole('button', {name, disabled: false, busy: false})).at(-1),
   );
+}
+
+export function pressHardwareBack() {
+  DeviceEventEmitter.emit('hardwareBackPress');
+}
+
+/** A closed sheet's content stays rendered, because its animation never ends in Jest. */
+export async function waitForSheetsToClose() {
+  await waitFor(() => expect(screen.UNSAFE_queryAllByType(Sheet)).toHaveLength(0));
 }
 
 export async function selectOption(name) {

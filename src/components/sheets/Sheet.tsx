@@ -6,9 +6,11 @@ import {
 } from '@gorhom/bottom-sheet';
 import {createContext, useEffect, useRef, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {BackHandler, Keyboard, StyleSheet} from 'react-native';
+import {Keyboard, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useColors} from '../../context/ThemeContext';
+import {useBackButton} from '../../hooks/useBackButton';
+import {useBlurEffect} from '../../hooks/useBlurEffect';
 import {SIZES} from '../../theme/sizes';
 import {AppText} from '../AppText';
 import {IconButton} from '../IconButton';
@@ -28,6 +30,11 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
   );
 }
 
+/** The library's handle is a TalkBack stop with an English label and no action. */
+function Handle(): ReactElement {
+  return <View style={[styles.handle, {backgroundColor: useColors().textMuted}]} />;
+}
+
 /** A bottom sheet that is open for as long as it is mounted. */
 export function Sheet({title, onClose, children}: Props): ReactElement {
   const {t} = useTranslation();
@@ -38,12 +45,10 @@ export function Sheet({title, onClose, children}: Props): ReactElement {
   useEffect(() => {
     Keyboard.dismiss();
     modalRef.current?.present();
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      modalRef.current?.dismiss();
-      return true;
-    });
-    return () => subscription.remove();
   }, []);
+  useBackButton(onClose);
+  // A tab stays mounted when a pressed notification opens another one.
+  useBlurEffect(onClose);
 
   function handleDismiss(): void {
     // The modal also reports the end of the animation that follows an unmount. By then the parent
@@ -63,7 +68,7 @@ export function Sheet({title, onClose, children}: Props): ReactElement {
       keyboardBlurBehavior="restore"
       backdropComponent={Backdrop}
       backgroundStyle={[styles.background, {backgroundColor: colors.background}]}
-      handleIndicatorStyle={{backgroundColor: colors.textMuted}}>
+      handleComponent={Handle}>
       <BottomSheetScrollView
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, {paddingBottom: insets.bottom + SIZES.pageMargin}]}>
@@ -81,6 +86,7 @@ export function Sheet({title, onClose, children}: Props): ReactElement {
 
 const styles = StyleSheet.create({
   background: {borderTopLeftRadius: SIZES.sheetRadius, borderTopRightRadius: SIZES.sheetRadius},
+  handle: {alignSelf: 'center', width: 32, height: 4, marginVertical: 10, borderRadius: 2},
   content: {paddingHorizontal: SIZES.pageMargin, gap: SIZES.gap},
   header: {marginRight: -SIZES.gap, marginBottom: -SIZES.smallGap},
 });

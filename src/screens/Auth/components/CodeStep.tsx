@@ -8,6 +8,7 @@ import {Row} from '../../../components/Row';
 import {TextButton} from '../../../components/TextButton';
 import {useServices} from '../../../context/ServicesContext';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
+import {useBackButton} from '../../../hooks/useBackButton';
 import {useCurrentTime} from '../../../hooks/useCurrentTime';
 import {CodeInput} from './CodeInput';
 import {StepHeading} from './StepHeading';
@@ -42,6 +43,8 @@ export function CodeStep({email, onChangeEmail}: Props): ReactElement {
     setSentAt(clock.getCurrentTime());
     changeCode('');
   }, setError);
+
+  useBackButton(onChangeEmail);
 
   function changeCode(enteredCode: string): void {
     setCode(enteredCode);

@@ -8,6 +8,7 @@ import {ViewfinderButton} from '../../../components/camera/ViewfinderButton';
 import {CameraPermissionGate} from '../../../components/CameraPermissionGate';
 import {FullScreenOverlay} from '../../../components/FullScreenOverlay';
 import {useServices} from '../../../context/ServicesContext';
+import {useBlurEffect} from '../../../hooks/useBlurEffect';
 import {useIsScreenActive} from '../../../hooks/useIsScreenActive';
 import {useToday} from '../../../hooks/useToday';
 import {useGetDayCountsQuery} from '../../../redux/endpoints/entryEndpoints';
@@ -39,6 +40,7 @@ export function Gate({event, isPaused}: Props): ReactElement {
   const isScanning = isScreenActive && !isPaused && !isTyping;
   const typeAction = {label: t('entry.typeCode'), onPress: () => setIsTyping(true)};
 
+  useBlurEffect(scanner.dismissResult);
   useEffect(() => {
     keepAwake.setKeepAwake(isScreenActive);
     return () => keepAwake.setKeepAwake(false);

@@ -3,14 +3,7 @@ import type {PassVerdict} from '@curbmark/domain/passScan';
 import {MINUTE_MS} from '@curbmark/domain/time';
 import {useEffect, useEffectEvent, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  AccessibilityInfo,
-  BackHandler,
-  ScrollView,
-  StatusBar,
-  StyleSheet,
-  View,
-} from 'react-native';
+import {AccessibilityInfo, ScrollView, StatusBar, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {AppText} from '../../../components/AppText';
 import {Button} from '../../../components/Button';
@@ -18,6 +11,7 @@ import {Icon} from '../../../components/Icon';
 import {useFormatter} from '../../../context/LocaleContext';
 import {useColors} from '../../../context/ThemeContext';
 import type {LocalScan} from '../../../database/localScans';
+import {useBackButton} from '../../../hooks/useBackButton';
 import {useCurrentTime} from '../../../hooks/useCurrentTime';
 import {useSession} from '../../../hooks/useSession';
 import {SIZES} from '../../../theme/sizes';
@@ -76,12 +70,8 @@ export function ScanResultView({scan, event, admitCount, onDismiss}: Props): Rea
 
   useEffect(() => {
     announceResult();
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onDismiss();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onDismiss]);
+  }, []);
+  useBackButton(onDismiss);
 
   return (
     <View
@@ -104,7 +94,11 @@ export function ScanResultView({scan, event, admitCount, onDismiss}: Props): Rea
           maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
           {title}
         </AppText>
-        <AppText variant="verdictDetail" color="onFill" isCentered>
+        <AppText
+          variant="verdictDetail"
+          color="onFill"
+          isCentered
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
           {detail}
         </AppText>
         <View style={[styles.code, {backgroundColor: colors.fillShade}]}>

@@ -1,5 +1,5 @@
 import type {PassVerdict} from '@curbmark/domain/passScan';
-import {useCallback, useEffect, useMemo, useState} from 'react';
+import {useCallback, useEffect, useEffectEvent, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Barcode} from '../../../capabilities/Camera';
 import {useServices} from '../../../context/ServicesContext';
@@ -8,7 +8,7 @@ import type {LocalScan} from '../../../database/localScans';
 import {getFailureMessage} from '../../../i18n/getFailureMessage';
 import {createFrameScanner} from '../../../services/entry/frameScanner';
 import type {ScanInput} from '../../../services/entry/passScanner';
-import {convertToFailure} from '../../../services/errors';
+import {convertToFailure, type Failure} from '../../../services/errors';
 
 export const ADMIT_DISPLAY_MS = 1500;
 
@@ -28,23 +28,31 @@ export function useGateScanner(eventId: string): GateScanner {
   const {clock, haptics} = capabilities;
   const [shownScan, setShownScan] = useState<LocalScan | null>(null);
   const [isDeciding, setIsDeciding] = useState(false);
+  // A failure passes through state so that `handleFrame` does not depend on `t`. A new frame
+  // scanner would forget the pass in view and scan it again.
+  const [failure, setFailure] = useState<Failure | null>(null);
+  const reportError = useCallback((error: unknown) => {
+    setFailure(convertToFailure(error));
+    return null;
+  }, []);
   const dismissResult = useCallback(() => setShownScan(null), []);
 
-  const showFailure = useCallback(
-    (error: unknown) => {
-      haptics.triggerHaptic('error');
-      showToast({tone: 'danger', text: getFailureMessage(t, convertToFailure(error))});
-      return null;
-    },
-    [haptics, showToast, t],
-  );
+  const showFailure = useEffectEvent((newFailure: Failure) => {
+    haptics.triggerHaptic('error');
+    showToast({tone: 'danger', text: getFailureMessage(t, newFailure)});
+  });
+  useEffect(() => {
+    if (failure) {
+      showFailure(failure);
+    }
+  }, [failure]);
 
   const scanPass = useCallback(
     async (text: string, source: ScanInput['source']): Promise<PassVerdict | undefined> => {
       // The previous customer's Admit must not show while this pass is being decided.
       setShownScan(null);
       setIsDeciding(true);
-      const scan = await entryService.scanPass({eventId, text, source}).catch(showFailure);
+      const scan = await entryService.scanPass({eventId, text, source}).catch(reportError);
       setIsDeciding(false);
       setShownScan(scan);
       if (scan) {
@@ -52,7 +60,7 @@ export function useGateScanner(eventId: string): GateScanner {
       }
       return scan?.verdict;
     },
-    [entryService, eventId, showFailure],
+    [entryService, eventId, reportError],
   );
 
   const handleFrame = useMemo(
@@ -79,6 +87,6 @@ export function useGateScanner(eventId: string): GateScanner {
     isDeciding,
     dismissResult,
     scanText: text => scanPass(text, 'keyboard'),
-    scanFrame: barcodes => handleFrame(barcodes).catch(showFailure),
+    scanFrame: barcodes => handleFrame(barcodes).catch(reportError),
   };
 }
