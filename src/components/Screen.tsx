@@ -1,5 +1,5 @@
 import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
-import {useContext, type ReactElement, type ReactNode} from 'react';
+import {useContext, type ReactElement, type ReactNode, type Ref} from 'react';
 import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useColors} from '../context/ThemeContext';
@@ -13,10 +13,17 @@ interface Props {
   actions?: (ButtonProps | false)[];
   /** False when the content scrolls by itself, as a CardList does. */
   isScrollable?: boolean;
+  scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 }
 
-export function Screen({header, actions = [], isScrollable = true, children}: Props): ReactElement {
+export function Screen({
+  header,
+  actions = [],
+  isScrollable = true,
+  scrollRef,
+  children,
+}: Props): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
@@ -39,6 +46,7 @@ export function Screen({header, actions = [], isScrollable = true, children}: Pr
       {header}
       {isScrollable ? (
         <ScrollView
+          ref={scrollRef}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, styles.scrollContent]}>
           {children}

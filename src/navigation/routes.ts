@@ -13,8 +13,8 @@ import type {CompositeScreenProps, NavigatorScreenParams} from '@react-navigatio
 import {createStackNavigator, type StackScreenProps} from '@react-navigation/stack';
 
 export type HomeTabParams = {
-  /** With a `vehicle`, Patrol checks that plate. */
-  Patrol: {vehicle?: Vehicle} | undefined;
+  /** With a `vehicle`, Patrol checks that plate. With null, it clears the last result. */
+  Patrol: {vehicle?: Vehicle | null} | undefined;
   Tickets: undefined;
   Alerts: undefined;
   Entry: undefined;
@@ -70,7 +70,7 @@ export type RootStackParams = {
   Staff: undefined;
   StaffForm: {officer?: Officer};
   SyncStatus: undefined;
-  TicketDetail: {ticketId: string};
+  TicketDetail: {ticketId: string; isJustIssued?: boolean};
   TicketReview: {ticketId: string};
   TicketSearch: undefined;
   TicketStatistics: undefined;

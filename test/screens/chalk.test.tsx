@@ -1,9 +1,10 @@
 import {MINUTE_MS} from '@curbmark/domain/time';
 import {screen} from '@testing-library/react-native';
+import {ScrollView} from 'react-native';
 import {buildChalkDraft, MARKED_POSITIONS, MOVED_POSITIONS} from '../support/chalk';
 import {comparePositions, openChalkScreen, selectPositions} from '../support/chalkActions';
 import {renderApp} from '../support/renderApp';
-import {fillField, pressButton, selectOption} from '../support/screenActions';
+import {fillField, issueTicket, pressButton, selectOption} from '../support/screenActions';
 import {waitUntil} from '../support/waitUntil';
 
 let backend;
@@ -26,6 +27,15 @@ it('hides the earlier positions until the officer has confirmed the current ones
   await pressButton('Compare');
 
   expect(await screen.findByText('Was 9')).toBeOnTheScreen();
+});
+
+it('scrolls to the rear dial once the front position is entered', async () => {
+  await pressButton(/7KLM402/);
+  ScrollView.prototype.scrollToEnd.mockClear();
+
+  await selectOption('Front, 3 o’clock');
+
+  expect(ScrollView.prototype.scrollToEnd).toHaveBeenCalledTimes(1);
 });
 
 it('locks the dials once the earlier positions show', async () => {
@@ -71,6 +81,18 @@ it('shows both observations on the ticket', async () => {
   expect(
     screen.getByText('1:30 PM · front 3 · rear 9 2:40 PM · front 3 · rear 9'),
   ).toBeOnTheScreen();
+});
+
+it('does not offer the violation of a meter ticket for a chalk ticket', async () => {
+  await issueTicket('3RTB516');
+  await pressButton('Next plate');
+  await pressButton(/7KLM402/);
+  await comparePositions(MARKED_POSITIONS);
+  await pressButton('Issue Ticket');
+
+  await pressButton('Save');
+
+  expect(await screen.findByText('Choose a violation.')).toBeOnTheScreen();
 });
 
 it('detaches the evidence from a ticket whose plate is changed', async () => {

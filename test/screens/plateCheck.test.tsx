@@ -1,11 +1,12 @@
 import {MINUTE_MS, SECOND_MS} from '@curbmark/domain/time';
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
+import {ScrollView} from 'react-native';
 import {createUserClient} from '../../dev/backend/clients';
 import {SECOND_OFFICER} from '../../dev/seed/testLogins';
 import {RIVERSIDE} from '../../dev/seed/town';
 import {buildPermit, buildTicket} from '../support/builders';
 import {findVerdict, renderPatrol} from '../support/renderPatrol';
-import {checkPlate, fillField, pressButton} from '../support/screenActions';
+import {checkPlate, fillField, pressButton, pressHardwareBack} from '../support/screenActions';
 import {METER_FIELDS} from '../support/sessionBuilders';
 import {failRequests, setStaleAfterMin, suspendRequests} from '../support/sessions';
 
@@ -163,4 +164,47 @@ it("lists another officer's ticket that is too old for the download", async () =
   expect(
     await screen.findByText('Nov 12, 2026, 10:00 AM 118 Main St · K7Q2-148'),
   ).toBeOnTheScreen();
+});
+
+it('clears the result on the Back button', async () => {
+  await renderPatrol();
+  await checkPlate('ABC123');
+  await findVerdict('Not paid');
+
+  pressHardwareBack();
+
+  expect(await screen.findByText('Recent checks')).toBeOnTheScreen();
+});
+
+it('scrolls to the verdict of a recent check', async () => {
+  await renderPatrol();
+  await checkPlate('ABC123');
+  await pressButton('Clear');
+  ScrollView.prototype.scrollTo.mockClear();
+
+  await pressButton(/ABC123/);
+
+  await findVerdict('Not paid');
+  expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({y: 0, animated: false});
+});
+
+describe('after the check of a vehicle from another state', () => {
+  beforeEach(async () => {
+    await renderPatrol();
+    fireEvent(await screen.findByLabelText('State'), 'valueChange', 'NV');
+    await checkPlate('771WCX');
+  });
+
+  it('returns to the default state when the officer types over the plate', async () => {
+    await fillField('Plate', 'A');
+    await checkPlate('ABC123');
+
+    expect(await screen.findByText('CA')).toBeOnTheScreen();
+  });
+
+  it('keeps the state when the officer corrects a character', async () => {
+    await checkPlate('771WCK');
+
+    expect(await screen.findByText('NV')).toBeOnTheScreen();
+  });
 });

@@ -1,5 +1,6 @@
 import {DAY_MS} from '@curbmark/domain/time';
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {ScrollView} from 'react-native';
 import {DOWNTOWN} from '../../dev/seed/town';
 import {buildTicketDraft} from '../support/builders';
 import {renderApp} from '../support/renderApp';
@@ -10,7 +11,9 @@ import {
   issueTicket,
   openTab,
   pressButton,
+  pressHardwareBack,
   selectOption,
+  waitForSheetsToClose,
 } from '../support/screenActions';
 
 async function openTicketForm() {
@@ -54,6 +57,49 @@ it('asks before Back discards a typed ticket', async () => {
   await pressButton('Keep editing');
 
   expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Blocking the ramp');
+});
+
+it('closes only the open sheet on the Back button', async () => {
+  await renderApp();
+  await openTicketForm();
+  await pressButton('Violation');
+  await screen.findByRole('heading', {name: 'Violation'});
+
+  pressHardwareBack();
+
+  await waitForSheetsToClose();
+  expect(screen.getByRole('button', {name: 'Save'})).toBeOnTheScreen();
+});
+
+it('scrolls to a missing violation on Save', async () => {
+  await renderApp();
+  await openTicketForm();
+  await fillField('Location', '118 Main St');
+  ScrollView.prototype.scrollTo.mockClear();
+
+  await pressButton('Save');
+
+  await screen.findByText('Choose a violation.');
+  expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({y: 0});
+});
+
+it('returns to an empty plate field on Next plate', async () => {
+  await renderApp();
+  await issueTicket('3RTB516');
+
+  await pressButton('Next plate');
+
+  expect(await screen.findByLabelText('Tickets: 1')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Plate')).toHaveDisplayValue('');
+});
+
+it('does not offer Next plate for a ticket that failed to print', async () => {
+  const {device} = await renderApp();
+  device.printerHardware.updateSettings({fault: 'paperOut'});
+
+  await issueTicket('3RTB516');
+
+  expect(screen.queryByRole('button', {name: 'Next plate'})).toBeNull();
 });
 
 it('offers Request void once the ticket has synced', async () => {

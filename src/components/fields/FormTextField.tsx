@@ -26,7 +26,10 @@ export function FormTextField<Values extends FieldValues, Output>({
       {...props}
       ref={field.ref}
       value={String(field.value ?? '')}
-      onChangeText={text => field.onChange(isInteger && /^\d+$/.test(text) ? Number(text) : text)}
+      onChangeText={text => {
+        field.onChange(isInteger && /^\d+$/.test(text) ? Number(text) : text);
+        props.onChangeText?.(text);
+      }}
       onBlur={field.onBlur}
       error={fieldState.error?.message ?? props.error}
     />

@@ -1,6 +1,8 @@
 import {normalizePlate, vehicleSchema, type Vehicle} from '@curbmark/domain/plate';
-import {useEffect, useEffectEvent, useState, type ReactElement} from 'react';
+import {useIsFocused} from '@react-navigation/native';
+import {useEffect, useEffectEvent, useRef, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {ScrollView} from 'react-native';
 import {HomeHeader} from '../../components/HomeHeader';
 import {PlateSearchLink} from '../../components/PlateSearchLink';
 import {Screen} from '../../components/Screen';
@@ -8,6 +10,7 @@ import {useServices} from '../../context/ServicesContext';
 import type {PlateCheckRecord} from '../../database/plateChecks';
 import {useAppSelector} from '../../hooks/useAppSelector';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
+import {useBackButton} from '../../hooks/useBackButton';
 import {useSchemaForm} from '../../hooks/useSchemaForm';
 import {useShift} from '../../hooks/useShift';
 import type {TabProps} from '../../navigation/routes';
@@ -27,6 +30,7 @@ export function PatrolScreen({navigation, route}: TabProps<'Patrol'>): ReactElem
   const form = useSchemaForm(vehicleSchema, emptyVehicle);
   const [lastCheck, setLastCheck] = useState<PlateCheckRecord | null>(null);
   const [spaceNumber, setSpaceNumber] = useState<string | null>(null);
+  const scrollRef = useRef<ScrollView>(null);
 
   // A result disappears as soon as the fields name another vehicle.
   const vehicle = {plate: normalizePlate(form.watch('plate')), state: form.watch('state')};
@@ -42,6 +46,7 @@ export function PatrolScreen({navigation, route}: TabProps<'Patrol'>): ReactElem
     form.reset({plate, state});
     showCheck(await plateCheckService.checkPlate({plate, state}));
     setSpaceNumber(null);
+    scrollRef.current?.scrollTo({y: 0, animated: false});
   });
 
   const [storeRevisedCheck] = useAsyncAction(plateCheckService.reviseCheck);
@@ -54,12 +59,23 @@ export function PatrolScreen({navigation, route}: TabProps<'Patrol'>): ReactElem
   function clearCheck(): void {
     form.reset(emptyVehicle);
     setLastCheck(null);
+    scrollRef.current?.scrollTo({y: 0, animated: false});
+  }
+  useBackButton(clearCheck, useIsFocused() && check !== null);
+
+  // Typing over a checked plate starts the next vehicle, which must not inherit a visitor's state.
+  function handlePlateChange(text: string): void {
+    if (check && text.length <= 1) {
+      form.setValue('state', emptyVehicle.state);
+    }
   }
 
   const requestedVehicle = route.params?.vehicle;
-  const onVehicleRequested = useEffectEvent(checkVehicle);
+  const onVehicleRequested = useEffectEvent((newVehicle: Vehicle | null) =>
+    newVehicle ? checkVehicle(newVehicle) : clearCheck(),
+  );
   useEffect(() => {
-    if (requestedVehicle) {
+    if (requestedVehicle !== undefined) {
       onVehicleRequested(requestedVehicle);
       navigation.setParams({vehicle: undefined});
     }
@@ -73,6 +89,7 @@ export function PatrolScreen({navigation, route}: TabProps<'Patrol'>): ReactElem
           subtitle={t('patrol.timeLimit', {minutes: currentZone.timeLimitMin})}
         />
       }
+      scrollRef={scrollRef}
       actions={
         check
           ? [
@@ -102,6 +119,7 @@ export function PatrolScreen({navigation, route}: TabProps<'Patrol'>): ReactElem
       <PlateEntry
         control={form.control}
         hasResult={check !== null}
+        onPlateChange={handlePlateChange}
         onSubmit={form.handleSubmit(values => checkVehicle(values))}
         onClear={clearCheck}
         onOpenCamera={() =>

@@ -9,14 +9,22 @@ import {useListTicketsQuery} from '../../redux/endpoints/ticketEndpoints';
 import {TicketEditor} from './components/TicketEditor';
 import {usePrintTicket} from './usePrintTicket';
 
+const RECENT_TICKET_COUNT = 30;
+
 export function IssueTicketScreen({navigation, route}: ScreenProps<'IssueTicket'>): ReactElement {
   const {t} = useTranslation();
   const shift = useShift();
   const printTicket = usePrintTicket();
-  const {data: [lastTicket] = [], isLoading} = useListTicketsQuery({
+  const {data: recentTickets = [], isLoading} = useListTicketsQuery({
     filter: {shiftId: shift.id},
-    limit: 1,
+    limit: RECENT_TICKET_COUNT,
   });
+  const {initialValues} = route.params;
+  const [lastTicket] = recentTickets;
+  // A chalk ticket cites the time limit, so it shares no violation with the other tickets.
+  const lastSimilarTicket = recentTickets.find(
+    ticket => Boolean(ticket.chalkEvidence) === Boolean(initialValues?.chalkEvidence),
+  );
 
   if (isLoading) {
     return (
@@ -28,13 +36,13 @@ export function IssueTicketScreen({navigation, route}: ScreenProps<'IssueTicket'
   return (
     <TicketEditor
       initialValues={{
-        violationCodeId: lastTicket?.violationCodeId,
+        violationCodeId: lastSimilarTicket?.violationCodeId,
         locationText: lastTicket?.zoneId === shift.currentZone.id ? lastTicket.locationText : '',
-        ...route.params.initialValues,
+        ...initialValues,
       }}
       onIssued={ticketId => {
         printTicket(ticketId);
-        navigation.replace('TicketDetail', {ticketId});
+        navigation.replace('TicketDetail', {ticketId, isJustIssued: true});
       }}
     />
   );

@@ -19,13 +19,14 @@ import {VoidTicketSheet} from './components/VoidTicketSheet';
 import {usePrintState} from './usePrintState';
 import {usePrintTicket} from './usePrintTicket';
 
-export function TicketDetailScreen({route}: ScreenProps<'TicketDetail'>): ReactElement {
+export function TicketDetailScreen({navigation, route}: ScreenProps<'TicketDetail'>): ReactElement {
   const {t} = useTranslation();
-  const {ticketId} = route.params;
+  const {ticketId, isJustIssued = false} = route.params;
   const {officer} = useSession();
   const query = useGetTicketQuery(ticketId);
   const printTicket = usePrintTicket();
-  const {isPrinting} = usePrintState(query.data);
+  const {isPrinting, isUnprinted, lastFault} = usePrintState(query.data);
+  const isNextPlateOffered = isJustIssued && !isUnprinted && !lastFault;
   const [isVoidSheetOpen, setIsVoidSheetOpen] = useState(false);
   const voidOption = query.data ? getVoidOption(query.data, officer.role) : null;
 
@@ -47,8 +48,13 @@ export function TicketDetailScreen({route}: ScreenProps<'TicketDetail'>): ReactE
         {
           label: t('printing.reprint'),
           icon: 'printer',
+          variant: isNextPlateOffered ? 'secondary' : 'primary',
           onPress: () => printTicket(ticketId),
           isLoading: isPrinting,
+        },
+        isNextPlateOffered && {
+          label: t('tickets.nextPlate'),
+          onPress: () => navigation.popTo('Home', {screen: 'Patrol', params: {vehicle: null}}),
         },
       ]}>
       <QueryView query={query}>

@@ -15,6 +15,7 @@ import {useCoordinates} from '../../../hooks/useCoordinates';
 import {useSchemaForm} from '../../../hooks/useSchemaForm';
 import {useShift} from '../../../hooks/useShift';
 import {ChalkHeader} from './ChalkHeader';
+import {useRearDialScroll} from './useRearDialScroll';
 import {WheelField} from './WheelField';
 
 interface Props {
@@ -33,6 +34,7 @@ export function NewMarkForm({vehicle, initialValues, onSaved}: Props): ReactElem
   const form = useSchemaForm(chalkDraftSchema, {...initialValues, ...vehicle});
   const {field: front} = useController({control: form.control, name: 'frontPos'});
   const {field: rear} = useController({control: form.control, name: 'rearPos'});
+  const scrollRef = useRearDialScroll(front.value, rear.value);
 
   const [saveMark, isSaving] = useAsyncAction(
     form.handleSubmit(async draft => {
@@ -47,6 +49,7 @@ export function NewMarkForm({vehicle, initialValues, onSaved}: Props): ReactElem
   return (
     <Screen
       header={<ChalkHeader vehicle={vehicle} />}
+      scrollRef={scrollRef}
       actions={[
         {
           label: t('chalk.save'),

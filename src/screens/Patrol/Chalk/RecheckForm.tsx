@@ -16,6 +16,7 @@ import type {CompletedRecheck} from '../../../services/chalk/chalkService';
 import type {ChalkTimer} from '../../../services/chalk/chalkTimers';
 import {ChalkHeader} from './ChalkHeader';
 import {RecheckBanner} from './RecheckBanner';
+import {useRearDialScroll} from './useRearDialScroll';
 import {VehicleGoneSheet} from './VehicleGoneSheet';
 import {WheelField} from './WheelField';
 
@@ -36,6 +37,7 @@ export function RecheckForm({timer, onIssueTicket, onNewMark, onDone}: Props): R
   const [rearPos, setRearPos] = useState<number>();
   const [recheck, setRecheck] = useState<CompletedRecheck>();
   const [isGoneSheetOpen, setIsGoneSheetOpen] = useState(false);
+  const scrollRef = useRearDialScroll(frontPos, rearPos);
   const {mark, vehicle} = timer;
   const positions = frontPos && rearPos ? {frontPos, rearPos} : null;
 
@@ -98,6 +100,7 @@ export function RecheckForm({timer, onIssueTicket, onNewMark, onDone}: Props): R
     <Screen
       key={recheck ? 'result' : 'entry'}
       header={<ChalkHeader vehicle={vehicle} />}
+      scrollRef={scrollRef}
       actions={getActions()}>
       {recheck ? (
         <RecheckBanner recheck={recheck} />

@@ -8,10 +8,12 @@ import {StateField} from '../../../components/fields/StateField';
 import {CODE_INPUT_PROPS} from '../../../components/fields/TextField';
 import {IconButton} from '../../../components/IconButton';
 import {Row} from '../../../components/Row';
+import {useIsLargeText} from '../../../hooks/useIsLargeText';
 
 interface Props {
   control: Control<Vehicle, unknown, Vehicle>;
   hasResult: boolean;
+  onPlateChange(text: string): void;
   onSubmit(): void;
   onClear(): void;
   onOpenCamera(): void;
@@ -20,11 +22,13 @@ interface Props {
 export function PlateEntry({
   control,
   hasResult,
+  onPlateChange,
   onSubmit,
   onClear,
   onOpenCamera,
 }: Props): ReactElement {
   const {t} = useTranslation();
+  const isLargeText = useIsLargeText();
   const hasText = useWatch({control, name: 'plate'}) !== '';
 
   function submitPlate(): void {
@@ -42,29 +46,41 @@ export function PlateEntry({
       onPress={submitPlate}
     />
   );
+  const plateField = (
+    <FormTextField
+      {...CODE_INPUT_PROPS}
+      control={control}
+      name="plate"
+      label={t('common.plate')}
+      isLabelHidden
+      placeholder={t('common.plate')}
+      returnKeyType="search"
+      selectTextOnFocus
+      onChangeText={onPlateChange}
+      onSubmitEditing={submitPlate}
+      trailing={hasText && button}
+      style={!isLargeText && styles.fill}
+    />
+  );
 
   return (
-    <Row style={styles.row}>
-      <StateField control={control} name="state" isLabelHidden />
-      <FormTextField
-        {...CODE_INPUT_PROPS}
-        control={control}
-        name="plate"
-        label={t('common.plate')}
-        isLabelHidden
-        placeholder={t('common.plate')}
-        returnKeyType="search"
-        selectTextOnFocus
-        onSubmitEditing={submitPlate}
-        trailing={hasText && button}
-        style={styles.plate}
-      />
-      <IconButton icon="camera" isFilled label={t('plateCamera.open')} onPress={onOpenCamera} />
-    </Row>
+    <>
+      <Row style={styles.row}>
+        <StateField
+          control={control}
+          name="state"
+          isLabelHidden
+          style={isLargeText && styles.fill}
+        />
+        {!isLargeText && plateField}
+        <IconButton icon="camera" isFilled label={t('plateCamera.open')} onPress={onOpenCamera} />
+      </Row>
+      {isLargeText && plateField}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   row: {alignItems: 'flex-start'},
-  plate: {flex: 1},
+  fill: {flex: 1},
 });

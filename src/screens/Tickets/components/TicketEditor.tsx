@@ -1,6 +1,8 @@
 import {MAX_TICKET_PHOTOS, ticketDraftSchema, type TicketDraft} from '@curbmark/domain/ticket';
-import {useState, type ReactElement} from 'react';
+import {useRef, useState, type ReactElement} from 'react';
+import type {FieldErrors} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import type {ScrollView} from 'react-native';
 import {PhotoField} from '../../../components/photos/PhotoField';
 import {Screen} from '../../../components/Screen';
 import {ScreenHeader} from '../../../components/ScreenHeader';
@@ -37,6 +39,15 @@ export function TicketEditor({initialValues, onIssued}: Props): ReactElement {
     onChange: photoIds => form.setValue('photoIds', photoIds),
   });
 
+  const scrollRef = useRef<ScrollView>(null);
+
+  // The form focuses an invalid text field, which scrolls to it. The violation takes no focus.
+  function revealViolationError(errors: FieldErrors<TicketDraft>): void {
+    if (errors.violationCodeId) {
+      scrollRef.current?.scrollTo({y: 0});
+    }
+  }
+
   const {recheckVehicle, recheckQuestion} = useSaveRecheck();
   const [saveTicket, isSaving] = useAsyncAction(
     form.handleSubmit(async values => {
@@ -46,12 +57,13 @@ export function TicketEditor({initialValues, onIssued}: Props): ReactElement {
       }
       await ticketService.issueTicket({...values, ...draft.gps.coordinates, plateCheck});
       onIssued(values.id);
-    }),
+    }, revealViolationError),
   );
 
   return (
     <Screen
       header={<ScreenHeader title={t('tickets.issueTicket')} />}
+      scrollRef={scrollRef}
       actions={[
         {
           label: t('common.save'),
