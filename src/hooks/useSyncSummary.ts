@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import type {StatusPillProps} from '../components/StatusPill';
 import {useGetOutboxCountsQuery} from '../redux/endpoints/syncEndpoints';
-import {selectIsOnline} from '../redux/slices/syncSlice';
+import {selectCachedAt, selectIsOnline} from '../redux/slices/syncSlice';
 import {useAppSelector} from './useAppSelector';
 
 export interface SyncSummaryOptions {
@@ -15,6 +15,7 @@ export function useSyncSummary({
 }: SyncSummaryOptions = {}): StatusPillProps | null {
   const {t} = useTranslation();
   const isOnline = useAppSelector(selectIsOnline);
+  const hasData = useAppSelector(state => selectCachedAt(state) !== null);
   const {downloadFailure, isSocketConnected} = useAppSelector(state => state.sync.status);
   const {data: counts} = useGetOutboxCountsQuery();
 
@@ -32,6 +33,9 @@ export function useSyncSummary({
   }
   if (downloadFailure) {
     return {label: t('sync.notUpdated'), tone: 'warning', icon: 'cloud-alert'};
+  }
+  if (!hasData) {
+    return {label: t('sync.syncing'), tone: 'accent', icon: 'cloud-download'};
   }
   if (isConnectionShown && isSocketConnected) {
     return {label: t('sync.live'), tone: 'success', icon: 'access-point'};

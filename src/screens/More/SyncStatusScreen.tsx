@@ -6,27 +6,22 @@ import {EmptyState} from '../../components/EmptyState';
 import {QueryView} from '../../components/QueryView';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
-import {StatusPill} from '../../components/StatusPill';
 import {useServices} from '../../context/ServicesContext';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useCurrentTime} from '../../hooks/useCurrentTime';
-import {useSyncSummary} from '../../hooks/useSyncSummary';
 import {useListOutboxItemsQuery} from '../../redux/endpoints/syncEndpoints';
 import {OutboxItemRow} from './components/OutboxItemRow';
 import {SyncOverview} from './components/SyncOverview';
 
 export function SyncStatusScreen(): ReactElement {
   const {t} = useTranslation();
-  const summary = useSyncSummary();
   const query = useListOutboxItemsQuery();
   const now = useCurrentTime(MINUTE_MS);
   const [syncNow, isSyncing] = useAsyncAction(useServices().syncService.syncNow);
 
   return (
     <Screen
-      header={
-        <ScreenHeader title={t('sync.title')} trailing={summary && <StatusPill {...summary} />} />
-      }
+      header={<ScreenHeader title={t('sync.title')} />}
       actions={[{label: t('sync.syncNow'), icon: 'sync', onPress: syncNow, isLoading: isSyncing}]}
       isScrollable={false}>
       <QueryView query={query}>

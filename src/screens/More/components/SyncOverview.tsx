@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {AppText} from '../../../components/AppText';
 import {Banner} from '../../../components/Banner';
 import {ListRow} from '../../../components/ListRow';
 import {RowGroup} from '../../../components/RowGroup';
@@ -8,6 +9,7 @@ import {useAppSelector} from '../../../hooks/useAppSelector';
 import {useLastSyncText} from '../../../hooks/useLastSyncText';
 import {useSession} from '../../../hooks/useSession';
 import {getFailureMessage} from '../../../i18n/getFailureMessage';
+import {useGetOutboxCountsQuery} from '../../../redux/endpoints/syncEndpoints';
 
 const NETWORK_ICONS = {
   offline: 'cloud-off-outline',
@@ -20,6 +22,7 @@ export function SyncOverview(): ReactElement {
   const {deviceId} = useSession();
   const {networkType, status} = useAppSelector(state => state.sync);
   const lastSyncText = useLastSyncText('sync.lastSync');
+  const {pendingCount = 0, errorCount = 0} = useGetOutboxCountsQuery().data ?? {};
   const uploadText = status.isAutomatic ? t('sync.automatic') : t('sync.manual');
 
   return (
@@ -54,6 +57,19 @@ export function SyncOverview(): ReactElement {
         />
         <ListRow icon="cloud-sync" title={lastSyncText} subtitle={t('common.device', {deviceId})} />
       </RowGroup>
+      {errorCount > 0 && (
+        <Banner
+          tone="danger"
+          icon="cloud-alert"
+          title={t('sync.errorCount', {count: errorCount})}
+          message={t('sync.errorAdvice')}
+        />
+      )}
+      {pendingCount > 0 && (
+        <AppText variant="label" role="heading">
+          {t('sync.recordsWaiting', {count: pendingCount})}
+        </AppText>
+      )}
     </>
   );
 }
