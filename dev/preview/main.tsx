@@ -7,6 +7,7 @@ import {DevPanel} from './panel/DevPanel';
 declare global {
   interface Window {
     previewDevice: PreviewDevice;
+    restartApp(): void;
     setSystemLanguage(languageCode: string): void;
   }
 }
@@ -14,12 +15,32 @@ declare global {
 const deviceName = new URLSearchParams(location.search).get('device') ?? '1';
 const device = await createPreviewDevice(deviceName);
 const phoneRoot = createRoot(document.getElementById('phone') as HTMLElement);
+let launchCount = 1;
+
+function renderApp(): void {
+  phoneRoot.render(<App key={launchCount} capabilities={device} />);
+}
 
 window.previewDevice = device;
+window.restartApp = () => {
+  launchCount += 1;
+  renderApp();
+};
 window.setSystemLanguage = languageCode => {
   device.deviceInfo.languageCode = languageCode;
-  phoneRoot.render(<App capabilities={device} />);
+  renderApp();
 };
 
-phoneRoot.render(<App capabilities={device} />);
+// A browser scrolls even a clipped view to show a focused input, which displaces an opening sheet.
+document.addEventListener(
+  'scroll',
+  ({target}) => {
+    if (target instanceof HTMLDivElement && getComputedStyle(target).overflowY === 'hidden') {
+      target.scrollTop = 0;
+    }
+  },
+  {capture: true},
+);
+
+renderApp();
 createRoot(document.getElementById('panel') as HTMLElement).render(<DevPanel device={device} />);

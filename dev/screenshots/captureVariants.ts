@@ -27,9 +27,11 @@ export async function captureVariants(page: Page, outputPath: string): Promise<v
   const images = [];
   let left = MARGIN;
   for (const {viewport, colorScheme, language} of VARIANTS) {
+    // Chromium drops the media change event if a render reads the query before the next frame.
+    await page.emulateMedia({colorScheme});
+    await page.evaluate(() => new Promise(requestAnimationFrame));
     await page.evaluate(languageCode => window.setSystemLanguage(languageCode), language);
     await page.setViewportSize(viewport);
-    await page.emulateMedia({colorScheme});
     await page.waitForTimeout(LAYOUT_DELAY_MS);
     images.push({input: await page.screenshot(), left, top: MARGIN});
     left += viewport.width + MARGIN;

@@ -9,6 +9,7 @@ const LATE_PAYER = {plate: '2GHT645', state: 'CA', zoneCode: '4101'};
 
 const SAMPLE_PLATES = {
   legal: 'ABC123',
+  'longest-plate': 'WMWM8888',
   'similar-plate': '5DOG210',
   permit: '6HJP930',
   'permit-expired': '8CFA054',

@@ -11,6 +11,16 @@ function showSample({page}: AppPage, label: string): Promise<void> {
     .dispatchEvent('click');
 }
 
+/** The reader is sure of every sample, so a doubtful read has to be simulated. */
+function halveConfidence({page}: AppPage): Promise<void> {
+  return page.evaluate(() => {
+    const {plateReader} = window.previewDevice;
+    const {readPlate} = plateReader;
+    plateReader.readPlate = async frame =>
+      (await readPlate(frame)).map(read => ({...read, confidence: read.confidence / 2}));
+  });
+}
+
 export const runScenario: Scenario = async (session, captureState) => {
   await seedDatabase(session.backend);
   const app = await openPatrol(session);
@@ -25,16 +35,17 @@ export const runScenario: Scenario = async (session, captureState) => {
   await app.pressControl('Close');
   await captureState(app, 'aiming');
 
+  await halveConfidence(app);
   await showSample(app, 'Out of focus');
   await app.page.waitForTimeout(1000);
   await app.pressControl('Read now');
-  await app.waitForText('Confirm the plate');
+  await app.waitForText('The camera is not sure');
   await captureState(app, 'low-confidence');
   await app.pressControl('Close');
   await app.pressControl('Back');
 
   await checkPlate(app, '3RTB516');
-  await captureState(app, 'patrol');
+  await app.page.evaluate(() => window.previewDevice.cameraScene.clearScene());
   await app.pressControl('Issue Ticket');
   await app.pressControl('Scan Registration');
   await captureState(app, 'registration-aiming');

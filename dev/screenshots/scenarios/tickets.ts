@@ -31,6 +31,7 @@ export const runScenario: Scenario = async (session, captureState) => {
   await app.pressControl('Keep editing');
   await app.pressControl('Save');
   await app.waitForText('Request void');
+  await app.waitForText('Printed');
   await captureState(app, 'detail');
   await app.pressControl('Request void');
   await app.pressControl('Wrong plate');
