@@ -74,6 +74,20 @@ describe('an event', () => {
     expect(await screen.findByText('The end cannot be before the start.')).toBeOnTheScreen();
   });
 
+  it('is listed with its end once it has ended', async () => {
+    device.datePicker.pickDate = async () => '2027-01-01';
+    await pressButton(/Winter Concert/);
+    await pressButton('Edit event');
+    await pressButton('Start date');
+    await screen.findAllByText('Jan 1, 2027');
+    await pressButton('Save');
+    await screen.findByRole('heading', {name: 'Winter Concert'});
+
+    await pressButton('Back');
+
+    expect(await screen.findByText('Ended Jan 1, 2027, 11:00 PM')).toBeOnTheScreen();
+  });
+
   it('shows its new name after an edit', async () => {
     await pressButton(/Winter Concert/);
     await pressButton('Edit event');
@@ -184,6 +198,16 @@ describe('a pass', () => {
     await gate.scanCode('CODE1');
 
     expect(await screen.findByText(`Admitted on device ${gate.deviceId}`)).toBeOnTheScreen();
+  });
+
+  it('is listed as used after an admission', async () => {
+    const gate = await createGate(backend);
+    await openPasses();
+    await screen.findByText('CODE1');
+
+    await gate.scanCode('CODE1');
+
+    expect(await screen.findByRole('button', {name: /^Used$/})).toBeOnTheScreen();
   });
 
   it('stays revoked when its code is edited', async () => {

@@ -1,9 +1,10 @@
+import type {Event} from '@curbmark/domain/event';
 import {MINUTE_MS} from '@curbmark/domain/time';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../../components/EmptyState';
 import {ListRow} from '../../../components/ListRow';
-import {StatusPill} from '../../../components/StatusPill';
+import {useFormatter} from '../../../context/LocaleContext';
 import {useCurrentTime} from '../../../hooks/useCurrentTime';
 import {useEventSchedule} from '../../../hooks/useEventSchedule';
 import {useSearchInput} from '../../../hooks/useSearchInput';
@@ -13,29 +14,33 @@ import {PagedListScreen} from '../components/PagedListScreen';
 
 export function EventsScreen({navigation}: ScreenProps<'Events'>): ReactElement {
   const {t} = useTranslation();
+  const {formatDateTime} = useFormatter();
   const formatSchedule = useEventSchedule();
   const now = useCurrentTime(MINUTE_MS).toISOString();
   const search = useSearchInput();
   const query = useSearchEventsInfiniteQuery({search: search.debouncedText});
+
+  function renderEvent(event: Event): ReactElement {
+    const hasEnded = event.endsAt <= now;
+    return (
+      <ListRow
+        icon={hasEnded ? 'flag-checkered' : 'calendar-star'}
+        tone={hasEnded ? 'neutral' : 'accent'}
+        title={event.name}
+        subtitle={
+          hasEnded ? t('events.ended', {time: formatDateTime(event.endsAt)}) : formatSchedule(event)
+        }
+        onPress={() => navigation.navigate('EventDetail', {eventId: event.id})}
+      />
+    );
+  }
+
   return (
     <PagedListScreen
       title={t('events.title')}
       search={{...search, placeholder: t('events.search')}}
       query={query}
-      renderRow={event => (
-        <ListRow
-          icon="calendar-star"
-          tone={event.endsAt <= now ? 'neutral' : 'accent'}
-          title={event.name}
-          subtitle={formatSchedule(event)}
-          trailing={
-            event.endsAt <= now && (
-              <StatusPill tone="neutral" icon="flag-checkered" label={t('events.ended')} />
-            )
-          }
-          onPress={() => navigation.navigate('EventDetail', {eventId: event.id})}
-        />
-      )}
+      renderRow={renderEvent}
       emptyState={
         <EmptyState
           icon="calendar-star"

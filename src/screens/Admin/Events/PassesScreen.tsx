@@ -9,6 +9,7 @@ import type {ScreenProps} from '../../../navigation/routes';
 import {useSearchPassesInfiniteQuery} from '../../../redux/endpoints/adminEndpoints';
 import {PagedListScreen} from '../components/PagedListScreen';
 import {useExportAction} from '../useExportAction';
+import {useRefetchOnDownload} from '../useRefetchOnDownload';
 import {AddPassesSheet} from './components/AddPassesSheet';
 import {PassStatusPill} from './components/PassStatusPill';
 
@@ -19,6 +20,7 @@ export function PassesScreen({navigation, route}: ScreenProps<'Passes'>): ReactE
   const {event} = route.params;
   const search = useSearchInput();
   const query = useSearchPassesInfiniteQuery({search: search.debouncedText, eventId: event.id});
+  useRefetchOnDownload('passes', query);
   const [isAdding, setIsAdding] = useState(false);
   const exportAction = useExportAction({resource: 'passes', criteria: {eventId: event.id}});
   const isEventEmpty = !search.debouncedText && query.currentData?.pages[0]?.totalCount === 0;
@@ -40,7 +42,7 @@ export function PassesScreen({navigation, route}: ScreenProps<'Passes'>): ReactE
         <EmptyState
           icon="ticket-confirmation"
           title={t('events.passes.emptyTitle')}
-          message={t('events.passes.emptyMessage', {name: event.name})}
+          message={t('events.passes.emptyMessage')}
         />
       }
       actions={[

@@ -6,6 +6,7 @@ import {ListRow} from '../../../../components/ListRow';
 import {RowGroup} from '../../../../components/RowGroup';
 import {useFormatter} from '../../../../context/LocaleContext';
 import {joinParts} from '../../../../i18n/joinParts';
+import {COMPACT_FONT_SCALE} from '../../../../theme/typography';
 
 export function GateCounts({gates}: Pick<EventSummary, 'gates'>): ReactElement {
   const {t} = useTranslation();
@@ -26,8 +27,10 @@ export function GateCounts({gates}: Pick<EventSummary, 'gates'>): ReactElement {
           )}
           trailing={
             <>
-              <AppText variant="title">{formatCount(admitCount)}</AppText>
-              <AppText variant="small" color="textMuted">
+              <AppText variant="title" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+                {formatCount(admitCount)}
+              </AppText>
+              <AppText variant="small" color="textMuted" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
                 {t('entry.counts.admit')}
               </AppText>
             </>
