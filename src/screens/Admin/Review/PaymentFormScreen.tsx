@@ -21,6 +21,7 @@ import {useToday} from '../../../hooks/useToday';
 import {joinParts} from '../../../i18n/joinParts';
 import type {ScreenProps} from '../../../navigation/routes';
 import {useRecordPaymentMutation} from '../../../redux/endpoints/reviewEndpoints';
+import {COMPACT_FONT_SCALE} from '../../../theme/typography';
 import {FormAmountField} from '../components/FormAmountField';
 import {FormScreen} from '../components/FormScreen';
 
@@ -71,7 +72,9 @@ export function PaymentFormScreen({route}: ScreenProps<'PaymentForm'>): ReactEle
           subtitle={joinParts([ticket.number, ticket.violationCode])}
           trailing={
             <>
-              <AppText variant="title">{formatAmount(ticket.balance)}</AppText>
+              <AppText variant="title" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+                {formatAmount(ticket.balance)}
+              </AppText>
               <AppText variant="caption" color="textMuted">
                 {t('review.payments.balance')}
               </AppText>

@@ -13,6 +13,7 @@ import {useFormatter} from '../../../../context/LocaleContext';
 import {joinParts} from '../../../../i18n/joinParts';
 import {preventLineBreaks} from '../../../../i18n/preventLineBreaks';
 import {useReversePaymentMutation} from '../../../../redux/endpoints/reviewEndpoints';
+import {COMPACT_FONT_SCALE} from '../../../../theme/typography';
 
 const METHOD_ICONS = {
   cash: 'cash',
@@ -41,7 +42,9 @@ function BalanceRow({ticket: {balance, dueDate}}: Pick<Props, 'ticket'>): ReactE
         t('review.payments.due', {date: preventLineBreaks(formatDate(dueDate))})
       }
       trailing={
-        <AppText variant="title">{formatAmount(formatCents(Math.abs(balanceCents)))}</AppText>
+        <AppText variant="title" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+          {formatAmount(formatCents(Math.abs(balanceCents)))}
+        </AppText>
       }
     />
   );

@@ -6,7 +6,6 @@ import {Button} from '../../../../components/Button';
 import {ChipGroup} from '../../../../components/fields/ChipGroup';
 import {DateRangeField} from '../../../../components/fields/DateRangeField';
 import {Field} from '../../../../components/fields/Field';
-import {FieldRow} from '../../../../components/fields/FieldRow';
 import {PickerField} from '../../../../components/fields/PickerField';
 import {SegmentedField} from '../../../../components/fields/SegmentedField';
 import {Sheet} from '../../../../components/sheets/Sheet';
@@ -81,10 +80,8 @@ export function TicketFilterSheet({filter, onChange, onClose}: Props): ReactElem
       {from && to && (
         <DateRangeField range={{from, to}} onChange={range => onChange({...filter, ...range})} />
       )}
-      <FieldRow>
-        {renderPicker('officerId')}
-        {renderPicker('zoneId')}
-      </FieldRow>
+      {renderPicker('officerId')}
+      {renderPicker('zoneId')}
       {renderChips('status')}
       {renderChips('paymentStatus')}
       {renderChips('flag')}
