@@ -39,3 +39,22 @@ export async function chooseFile(
   await app.pressControl(buttonName);
   await (await fileChooser).setFiles({name, mimeType: '', buffer: Buffer.from(content)});
 }
+
+export function scrollToText(app: AppPage, text: string | RegExp): Promise<void> {
+  return app.findElement(text).evaluate(element => element.scrollIntoView({block: 'center'}));
+}
+
+/** Waits until a toast has appeared and disappeared. */
+export async function waitForToast(app: AppPage, text: string | RegExp): Promise<void> {
+  await app.waitForText(text);
+  await app.findElement(text).waitFor({state: 'hidden'});
+}
+
+/** Closes `screenCount` screens, and waits for each to leave the page. */
+export async function goBack(app: AppPage, screenCount = 1): Promise<void> {
+  for (let index = 0; index < screenCount; index++) {
+    const button = await app.findElement('Back').elementHandle();
+    await button?.click();
+    await button?.waitForElementState('hidden');
+  }
+}

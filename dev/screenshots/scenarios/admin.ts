@@ -44,4 +44,14 @@ export const runScenario: Scenario = async (session, captureState) => {
   await app.pressControl('Add permit');
   await app.pressControl('Save');
   await captureState(app, 'form-errors');
+  await app.findElement('Check the fields marked in red.').waitFor({state: 'hidden'});
+  await app.fillField('Type', 'Resident');
+  await app.pressControl('Back');
+  await captureState(app, 'discard');
+  await app.pressControl('Discard');
+
+  await app.page.route('**/api/reference/permits?*', route => route.abort());
+  await app.fillField('Search plate or type', '');
+  await app.waitForText('Try again');
+  await captureState(app, 'list-error');
 };

@@ -1,4 +1,5 @@
 import {HOUR_MS} from '@curbmark/domain/time';
+import {waitForToast} from '../../browser/supervisorActions';
 import {seedOperator} from '../../seed/seedDatabase';
 import {seedSessions} from '../../seed/seedSessions';
 import {SUPERVISOR} from '../../seed/testLogins';
@@ -19,7 +20,7 @@ export const runScenario: Scenario = async (session, captureState) => {
   await captureState(app, 'new-key');
   await app.pressControl('Management system');
   await app.pressControl('Save');
-  await app.waitForText('Share key');
+  await waitForToast(app, 'Saved.');
   await captureState(app, 'secret');
   await app.pressControl('Done');
   await app.waitForText('4190');

@@ -1,5 +1,5 @@
 import writeExcelFile from 'write-excel-file/node';
-import {chooseFile} from '../../browser/supervisorActions';
+import {chooseFile, waitForToast} from '../../browser/supervisorActions';
 import {seedDatabase} from '../../seed/seedDatabase';
 import {SUPERVISOR} from '../../seed/testLogins';
 import type {Scenario} from '../captureVariants';
@@ -49,7 +49,7 @@ export const runScenario: Scenario = async (session, captureState) => {
   await captureState(app, 'columns');
   await chooseOption('Zones', 'Parks in');
   await app.pressControl('Show preview');
-  await app.waitForText('Dates are written');
+  await waitForToast(app, 'Check the fields marked in red.');
   await captureState(app, 'date-order');
   await chooseOption('Dates are written', 'monthFirst');
   await app.pressControl('Show preview');

@@ -1,11 +1,7 @@
-import type {AppPage} from '../../browser/appPage';
+import {scrollToText, waitForToast} from '../../browser/supervisorActions';
 import {seedDatabase} from '../../seed/seedDatabase';
 import {SUPERVISOR} from '../../seed/testLogins';
 import type {Scenario} from '../captureVariants';
-
-function scrollToText(app: AppPage, text: string): Promise<void> {
-  return app.findElement(text).evaluate(element => element.scrollIntoView({block: 'center'}));
-}
 
 export const runScenario: Scenario = async (session, captureState) => {
   await seedDatabase(session.backend);
@@ -21,6 +17,7 @@ export const runScenario: Scenario = async (session, captureState) => {
   await captureState(app, 'ticket-paid-at-issue-time');
   await app.pressControl('Void');
   await app.pressControl('Driver had paid');
+  await captureState(app, 'void');
   await app.pressControl('Void ticket');
   await app.waitForText('This ticket is void');
   await captureState(app, 'ticket-voided');
@@ -52,7 +49,13 @@ export const runScenario: Scenario = async (session, captureState) => {
   await captureState(app, 'filters');
   await app.pressControl('Show tickets');
   await captureState(app, 'search');
-  await app.pressControl(/ – /);
+  await app.pressControl('Filters');
+  await app.pressControl('Overdue');
+  await app.pressControl('Any flag');
+  await app.pressControl('Show tickets');
+  await app.waitForText('No matches');
+  await captureState(app, 'search-no-matches');
+  await app.pressControl('Clear filters');
   await app.fillField('Plate or ticket number', '7VSC640');
   await app.pressControl(/^7VSC640/);
   await scrollToText(app, 'History');
@@ -63,8 +66,7 @@ export const runScenario: Scenario = async (session, captureState) => {
   await app.pressControl('Record payment');
   await captureState(app, 'payment-form');
   await app.pressControl('Save');
-  await app.waitForText('Payment of $25.00');
-  await app.findElement('Date paid').waitFor({state: 'hidden'});
+  await waitForToast(app, 'Saved.');
   await app.pressControl('Back');
   await app.pressControl('Back');
 
@@ -82,6 +84,9 @@ export const runScenario: Scenario = async (session, captureState) => {
   await app.pressControl('30 days');
   await scrollToText(app, 'By violation');
   await captureState(app, 'summary-breakdowns');
+  await app.pressControl('Dates');
+  await app.page.getByRole('radio', {name: 'Fines'}).click();
+  await captureState(app, 'summary-dates');
   await app.setNetworkType('offline');
   await captureState(app, 'offline');
 };

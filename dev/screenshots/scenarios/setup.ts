@@ -1,7 +1,19 @@
-import {fillSettingsForm, fillViolationCodeForm, saveForm} from '../../browser/supervisorActions';
+import {
+  fillSettingsForm,
+  fillViolationCodeForm,
+  goBack,
+  saveForm,
+} from '../../browser/supervisorActions';
 import {SUPERVISOR} from '../../seed/testLogins';
 import {SETTINGS} from '../../seed/town';
 import type {Scenario} from '../captureVariants';
+
+const EMPTY_LISTS = [
+  {tile: 'Zones', stateName: 'zones-empty', title: 'No zones yet'},
+  {tile: 'Permits', stateName: 'permits-empty', title: 'No permits yet'},
+  {tile: 'Scofflaws', stateName: 'scofflaws-empty', title: 'No scofflaws listed'},
+  {tile: 'Events', stateName: 'events-empty', title: 'No events yet'},
+];
 
 export const runScenario: Scenario = async (session, captureState) => {
   await session.backend.database.insertInto('officers').values(SUPERVISOR).execute();
@@ -34,5 +46,22 @@ export const runScenario: Scenario = async (session, captureState) => {
   await saveForm(app);
   await app.pressControl('Back');
   await app.waitForText('2 of 4 done');
+  await app.findElement('Saved.').waitFor({state: 'hidden'});
   await captureState(app, 'checklist-progress');
+
+  await app.pressControl('Open Admin');
+  for (const {tile, stateName, title} of EMPTY_LISTS) {
+    await app.pressControl(tile);
+    await app.waitForText(title);
+    await captureState(app, stateName);
+    await goBack(app);
+  }
+  await app.pressControl('Review');
+  await app.pressControl('All tickets');
+  await app.waitForText('No tickets yet');
+  await captureState(app, 'tickets-empty');
+  await goBack(app);
+  await app.pressControl('Summary');
+  await app.waitForText(/Choose a longer period/);
+  await captureState(app, 'summary-empty');
 };
