@@ -4,6 +4,8 @@ import {PREPARED} from '../database/preparedStatements';
 import type {Database} from '../database/schema';
 import type {Cursor} from './cursor';
 
+const SKIPPED_ROWS_PER_PAGE_ROW = 100;
+
 export type VersionedTable = ReferenceListName | 'payments' | 'tombstones';
 
 export interface ChangeQuery {
@@ -34,15 +36,13 @@ export function createAgeFilter(table: VersionedTable, now: Date): RawBuilder<bo
 }
 
 /** A change after `baseVersion` is sent whatever its age: the client may hold an older copy. */
-function createChangeFilter(
+function createRelevanceFilter(
   table: VersionedTable,
   {cursor, now}: ChangeQuery,
 ): RawBuilder<boolean> {
-  if (cursor.version >= cursor.baseVersion) {
-    return sql`version > ${cursor.version}`;
-  }
-  return sql`version > ${cursor.version}
-    and (version > ${cursor.baseVersion} or ${createAgeFilter(table, now)})`;
+  return cursor.version >= cursor.baseVersion
+    ? sql`true`
+    : sql`(version > ${cursor.baseVersion} or ${createAgeFilter(table, now)})`;
 }
 
 export async function getNewestVersions(
@@ -58,7 +58,10 @@ export async function getNewestVersions(
   return rows;
 }
 
-/** Returns the version of change number `pageSize`, or undefined when fewer changes remain. */
+/**
+ * Returns the version at which a page of at most `pageSize` rows ends, or undefined when the rest
+ * fits. Rows that are too old count a little, so that no request has to scan years of history.
+ */
 export async function findPageEndVersion(
   snapshot: Database,
   tables: VersionedTable[],
@@ -66,11 +69,16 @@ export async function findPageEndVersion(
   pageSize: number,
 ): Promise<number | undefined> {
   const selects = tables.map(
-    table => sql`(select version from ${sql.table(table)}
-      where ${createChangeFilter(table, query)} order by version limit ${pageSize})`,
+    table => sql`(select version, ${createRelevanceFilter(table, query)} as is_relevant
+      from ${sql.table(table)} where version > ${query.cursor.version}
+      order by version limit ${pageSize * SKIPPED_ROWS_PER_PAGE_ROW})`,
   );
   const {rows} = await sql<{version: number}>`
-    select version from (${sql.join(selects, sql` union all `)}) as changes
+    select version from (
+      select *, row_number() over (order by version rows current row) as scanned_count
+      from (${sql.join(selects, sql` union all `)}) as changes
+    ) as numbered_changes
+    where is_relevant or scanned_count % ${SKIPPED_ROWS_PER_PAGE_ROW} = 0
     order by version offset ${pageSize - 1} limit 1`.execute(snapshot);
   return rows[0]?.version;
 }
@@ -82,7 +90,8 @@ export async function listChangedRows<Row>(
   endVersion: number,
 ): Promise<Row[]> {
   const {rows} = await sql<Row>`select * from ${sql.table(table)}
-    where ${createChangeFilter(table, query)} and version <= ${endVersion}
+    where version > ${query.cursor.version} and version <= ${endVersion}
+      and ${createRelevanceFilter(table, query)}
     order by version`.execute(snapshot);
   return rows;
 }
