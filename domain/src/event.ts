@@ -31,6 +31,8 @@ export const passSchema = passInputSchema.extend({
 export type Pass = z.infer<typeof passSchema>;
 
 export const passBatchSchema = z.object({
+  /** Makes a repeat harmless. Without it, each request is a new batch. */
+  id: idSchema.optional(),
   count: z.int().min(1).max(1000),
   prefix: createTextSchema(12).default(''),
 });

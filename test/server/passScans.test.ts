@@ -275,6 +275,15 @@ describe('a generated batch', () => {
     expect(codes.filter(code => !/^VIP-[2-9A-HJ-NP-Z]{12}$/.test(code))).toEqual([]);
   });
 
+  it('is stored once when its request is repeated', async () => {
+    const batch = {id: randomUUID(), count: 3};
+    const firstResponse = await backend.supervisor.post(url, batch);
+
+    const {data} = await backend.supervisor.post(url, batch);
+
+    expect(data).toEqual({passes: firstResponse.data.passes});
+  });
+
   it('is refused above 1,000 passes', async () => {
     expect((await backend.supervisor.post(url, {count: 1001})).status).toBe(422);
   });

@@ -1,4 +1,4 @@
-import {randomInt, randomUUID} from 'node:crypto';
+import {createHash, randomInt, randomUUID} from 'node:crypto';
 import type {Pass, PassBatch} from '@curbmark/domain/event';
 import {runReferenceTransaction} from '../database/referenceTransaction';
 import type {Database} from '../database/schema';
@@ -17,6 +17,12 @@ function generateCode(): string {
   ).join('');
 }
 
+/** Returns the same version 8 UUID for the same `parts`. */
+function deriveId(...parts: (string | number)[]): string {
+  const hex = createHash('sha256').update(parts.join()).digest('hex');
+  return `${hex.slice(0, 12)}8${hex.slice(13, 16)}8${hex.slice(17, 32)}`;
+}
+
 export function getPass(database: Database, id: string): Promise<Pass> {
   return database
     .selectFrom('passes')
@@ -28,16 +34,24 @@ export function getPass(database: Database, id: string): Promise<Pass> {
 export function generatePasses(
   database: Database,
   eventId: string,
-  {count, prefix}: PassBatch,
+  {id: batchId = randomUUID(), count, prefix}: PassBatch,
 ): Promise<Pass[]> {
-  const passes = Array.from({length: count}, () => ({
-    id: randomUUID(),
+  const passes = Array.from({length: count}, (_, index) => ({
+    id: deriveId(eventId, batchId, index),
     code: prefix + generateCode(),
     eventId,
   }));
   return runReferenceTransaction(database, async transaction => {
     await getEvent(transaction, eventId);
-    return transaction.insertInto('passes').values(passes).returningAll().execute();
+    return (
+      transaction
+        .insertInto('passes')
+        .values(passes)
+        // The no-op update makes a repeated batch return its stored passes.
+        .onConflict(conflict => conflict.column('id').doUpdateSet({eventId}))
+        .returningAll()
+        .execute()
+    );
   });
 }
 

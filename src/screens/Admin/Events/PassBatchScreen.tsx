@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FormTextField} from '../../../components/fields/FormTextField';
 import {CODE_INPUT_PROPS} from '../../../components/fields/TextField';
+import {useRecordId} from '../../../hooks/useRecordId';
 import {useSchemaForm} from '../../../hooks/useSchemaForm';
 import type {ScreenProps} from '../../../navigation/routes';
 import {useGeneratePassesMutation} from '../../../redux/endpoints/eventEndpoints';
@@ -10,7 +11,7 @@ import {FormScreen} from '../components/FormScreen';
 
 export function PassBatchScreen({route}: ScreenProps<'PassBatch'>): ReactElement {
   const {t} = useTranslation();
-  const form = useSchemaForm(passBatchSchema, {count: 100, prefix: ''});
+  const form = useSchemaForm(passBatchSchema, {id: useRecordId(undefined), count: 100, prefix: ''});
   const [generatePasses] = useGeneratePassesMutation();
   return (
     <FormScreen
