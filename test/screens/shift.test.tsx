@@ -80,6 +80,15 @@ it('starts no shift until the time zone is set', async () => {
   expect(screen.getByRole('button', {name: 'Start'})).toBeDisabled();
 });
 
+it('names no time of day in the greeting until the time zone is known', async () => {
+  const backend = await startTestBackend();
+  await backend.database.updateTable('settings').set({timeZone: null}).execute();
+
+  await renderApp({backend, syncMode: null});
+
+  expect(await screen.findByRole('heading', {name: 'Hello'})).toBeOnTheScreen();
+});
+
 it('starts the shift in the chosen zone', async () => {
   await renderApp({syncMode: null});
 

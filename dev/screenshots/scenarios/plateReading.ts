@@ -11,16 +11,6 @@ function showSample({page}: AppPage, label: string): Promise<void> {
     .dispatchEvent('click');
 }
 
-/** The reader is sure of every sample, so a doubtful read has to be simulated. */
-function halveConfidence({page}: AppPage): Promise<void> {
-  return page.evaluate(() => {
-    const {plateReader} = window.previewDevice;
-    const {readPlate} = plateReader;
-    plateReader.readPlate = async frame =>
-      (await readPlate(frame)).map(read => ({...read, confidence: read.confidence / 2}));
-  });
-}
-
 export const runScenario: Scenario = async (session, captureState) => {
   await seedDatabase(session.backend);
   const app = await openPatrol(session);
@@ -35,7 +25,6 @@ export const runScenario: Scenario = async (session, captureState) => {
   await app.pressControl('Close');
   await captureState(app, 'aiming');
 
-  await halveConfidence(app);
   await showSample(app, 'Out of focus');
   await app.page.waitForTimeout(1000);
   await app.pressControl('Read now');

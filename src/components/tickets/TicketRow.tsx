@@ -2,6 +2,7 @@ import type {Ticket} from '@curbmark/domain/ticket';
 import type {ReactElement, ReactNode} from 'react';
 import {useFormatter} from '../../context/LocaleContext';
 import {joinParts} from '../../i18n/joinParts';
+import {preventLineBreaks} from '../../i18n/preventLineBreaks';
 import {ListRow} from '../ListRow';
 import {PlateText} from '../PlateText';
 import {FineAmount} from './FineAmount';
@@ -24,7 +25,7 @@ export function TicketRow({ticket, pill, now, onPress}: Props): ReactElement {
       subtitle={joinParts([
         ticket.number,
         ticket.violationCode,
-        formatRecentTime(ticket.issuedAt, now),
+        preventLineBreaks(formatRecentTime(ticket.issuedAt, now)),
       ])}
       trailing={
         <>

@@ -8,9 +8,10 @@ import {AppText} from '../../../components/AppText';
 import {IconButton} from '../../../components/IconButton';
 import {Row} from '../../../components/Row';
 import {useColors} from '../../../context/ThemeContext';
+import {useAppSelector} from '../../../hooks/useAppSelector';
 import {useCurrentTime} from '../../../hooks/useCurrentTime';
 import {useSession} from '../../../hooks/useSession';
-import {useTimeZone} from '../../../hooks/useTimeZone';
+import {selectSettings} from '../../../redux/slices/syncSlice';
 import {SIZES} from '../../../theme/sizes';
 import {COMPACT_FONT_SCALE} from '../../../theme/typography';
 
@@ -34,7 +35,11 @@ export function GreetingHeader(): ReactElement {
   const colors = useColors();
   const navigation = useNavigation();
   const {officer} = useSession();
-  const localTime = new TZDate(useCurrentTime(MINUTE_MS), useTimeZone());
+  const now = useCurrentTime(MINUTE_MS);
+  const timeZone = useAppSelector(selectSettings)?.timeZone;
+  const greeting = timeZone
+    ? t(`shift.greetings.${getDayPeriod(new TZDate(now, timeZone).getHours())}`)
+    : t('shift.greetings.anyTime');
 
   return (
     <Row gap={SIZES.gap} style={styles.header}>
@@ -45,7 +50,7 @@ export function GreetingHeader(): ReactElement {
       </View>
       <View style={styles.text}>
         <AppText variant="title" role="heading" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-          {t(`shift.greetings.${getDayPeriod(localTime.getHours())}`)}
+          {greeting}
         </AppText>
         <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
           {t('common.officerWithBadge', {name: officer.name, badgeNo: officer.badgeNo})}
