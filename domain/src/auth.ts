@@ -3,6 +3,7 @@ import {createTextSchema, deviceIdSchema, idSchema, instantSchema} from './field
 import {emailSchema, officerSchema} from './officer';
 
 export const SIGN_IN_CODE_LENGTH = 6;
+export const CODE_LIFETIME_MIN = 10;
 
 export const deviceRegistrationSchema = z.object({
   installationId: idSchema,

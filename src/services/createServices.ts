@@ -67,7 +67,7 @@ export async function createServices(capabilities: DeviceCapabilities): Promise<
   const removeNetworkListener = capabilities.network.addListener(networkType.setValue);
   const api = createApiClient(capabilities.http, {
     getToken: sessionStore.getToken,
-    onUnauthorized: sessionStore.clearSession,
+    onUnauthorized: () => sessionStore.clearSession('rejectedToken'),
   });
   const context: ServiceContext = {
     api,

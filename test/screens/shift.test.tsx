@@ -52,6 +52,32 @@ it('returns from the code to the e-mail address on the Back button', async () =>
   expect(await screen.findByLabelText('E-mail')).toHaveDisplayValue(OFFICER.email);
 });
 
+it('accepts the mailed code after Android has ended the app', async () => {
+  const backend = await startTestBackend();
+  const device = await createHeadlessStandIns(backend);
+  launchApp(device);
+  const mail = backend.mailCatcher.waitForMail(OFFICER.email);
+  await fillField('E-mail', OFFICER.email);
+  await pressButton('Send code');
+  await screen.findByLabelText('Sign-in code');
+
+  screen.unmount();
+  launchApp(device);
+  await fillField('Sign-in code', (await mail).signInCode);
+
+  expect(await screen.findByText('Dana Ortiz · Badge 214')).toBeOnTheScreen();
+});
+
+it('says why sign-in is needed when the server rejects the token', async () => {
+  const {backend} = await renderApp({syncMode: 'returnToBase'});
+  await pressButton(/^Sync Status/);
+  await backend.database.deleteFrom('authSessions').execute();
+
+  await pressButton('Sync Now');
+
+  expect(await screen.findByText('Your session has ended. Sign in again.')).toBeOnTheScreen();
+});
+
 it('opens in offline mode on a valid cached session', async () => {
   const {device} = await renderApp({syncMode: null});
 

@@ -1,11 +1,16 @@
-import {codeRequestSchema, codeVerificationSchema, signInResultSchema} from '@curbmark/domain/auth';
+import {
+  CODE_LIFETIME_MIN,
+  codeRequestSchema,
+  codeVerificationSchema,
+  signInResultSchema,
+} from '@curbmark/domain/auth';
 import {ROLES} from '@curbmark/domain/officer';
 import type {Server, ServerDependencies} from '../dependencies';
 import {HttpError} from '../http/errors';
 import {findActiveOfficerByEmail} from '../officers/queries';
 import {getUser} from './accessControl';
 import {createAuthSession, deleteAuthSession} from './authSessions';
-import {CODE_LIFETIME_MIN, consumeSignInCode, createSignInCode} from './signInCodes';
+import {consumeSignInCode, createSignInCode} from './signInCodes';
 
 export function registerAuthRoutes(
   server: Server,

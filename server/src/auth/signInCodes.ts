@@ -1,12 +1,11 @@
 import {pbkdf2, randomInt} from 'node:crypto';
 import {promisify} from 'node:util';
-import {SIGN_IN_CODE_LENGTH} from '@curbmark/domain/auth';
+import {CODE_LIFETIME_MIN, SIGN_IN_CODE_LENGTH} from '@curbmark/domain/auth';
 import {addDuration, MINUTE_MS} from '@curbmark/domain/time';
 import {sql} from 'kysely';
 import type {Database} from '../database/schema';
 import {HttpError} from '../http/errors';
 
-export const CODE_LIFETIME_MIN = 10;
 const MAX_FAILED_ATTEMPTS = 5;
 const REQUEST_WINDOW_MIN = 15;
 const MAX_REQUESTS_PER_WINDOW = 5;

@@ -1,7 +1,9 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../../components/Banner';
+import {useServices} from '../../context/ServicesContext';
 import {useAppSelector} from '../../hooks/useAppSelector';
+import {useFindCodeRecipientQuery} from '../../redux/endpoints/authEndpoints';
 import {useGetOutboxCountsQuery} from '../../redux/endpoints/syncEndpoints';
 import {selectIsOnline} from '../../redux/slices/syncSlice';
 import {CodeStep} from './components/CodeStep';
@@ -13,7 +15,10 @@ export function SignInScreen(): ReactElement {
   const {t} = useTranslation();
   const isOnline = useAppSelector(selectIsOnline);
   const pendingCount = useGetOutboxCountsQuery().data?.pendingCount ?? 0;
-  const [{email, isCodeSent}, setProgress] = useState({email: '', isCodeSent: false});
+  const {sessionStore} = useServices();
+  const codeRecipient = useFindCodeRecipientQuery().data ?? '';
+  const [progress, setProgress] = useState<{email: string; isCodeSent: boolean}>();
+  const {email, isCodeSent} = progress ?? {email: codeRecipient, isCodeSent: codeRecipient !== ''};
 
   return (
     <SignInLayout>
@@ -24,6 +29,9 @@ export function SignInScreen(): ReactElement {
           title={t('auth.offlineTitle')}
           message={t('auth.offlineMessage')}
         />
+      )}
+      {!isCodeSent && sessionStore.wasTokenRejected() && (
+        <Banner tone="warning" icon="account-alert" title={t('errors.unauthorized')} />
       )}
       {isCodeSent ? (
         <CodeStep email={email} onChangeEmail={() => setProgress({email, isCodeSent: false})} />

@@ -16,7 +16,9 @@ export interface SessionStore {
   requireSession(): AuthSession;
   saveSession(result: SignInResult): Promise<void>;
   /** Keeps every record and the outbox. */
-  clearSession(): Promise<void>;
+  clearSession(cause: 'signOut' | 'rejectedToken'): Promise<void>;
+  /** Whether the server ended the last session. It is not kept across a restart. */
+  wasTokenRejected(): boolean;
 }
 
 export async function loadSessionStore(
@@ -28,11 +30,13 @@ export async function loadSessionStore(
   const isUnexpired =
     cachedSession !== null && clock.getCurrentTime() < new Date(cachedSession.expiresAt);
   let currentToken = isUnexpired ? await keychain.getToken() : null;
+  let wasTokenRejected = false;
   const session = createObservable(currentToken ? cachedSession : null);
 
   return {
     session,
     getToken: () => currentToken,
+    wasTokenRejected: () => wasTokenRejected,
     requireSession() {
       const currentSession = session.getValue();
       if (!currentSession) {
@@ -48,7 +52,8 @@ export async function loadSessionStore(
       currentToken = token;
       session.setValue(newSession);
     },
-    async clearSession() {
+    async clearSession(cause) {
+      wasTokenRejected = cause === 'rejectedToken';
       await keychain.deleteToken();
       currentToken = null;
       session.setValue(null);
