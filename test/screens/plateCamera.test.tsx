@@ -70,6 +70,19 @@ it('checks a look-alike that has a permit when the officer taps it', async () =>
   expect(await findCheckedPlate()).toBe('ABC123');
 });
 
+it('finds the permit of the same plate from another state when the officer taps it', async () => {
+  const backend = await startTestBackend();
+  await backend.database
+    .insertInto('permits')
+    .values(buildPermit({state: 'NV'}))
+    .execute();
+  await openCamera([{rawText: 'ABC123', confidence: 0.9}], {backend});
+
+  await pressButton(/From NV/);
+
+  expect(await screen.findByRole('heading', {name: 'Legal'})).toBeOnTheScreen();
+});
+
 it('says so when Read now finds no plate', async () => {
   await openCamera([]);
 

@@ -25,6 +25,13 @@ export const runScenario: Scenario = async (session, captureState) => {
   await app.pressControl('Close');
   await captureState(app, 'aiming');
 
+  await showSample(app, 'Out of state, far');
+  await app.page.waitForTimeout(1000);
+  await app.pressControl('Read now');
+  await app.waitForText('From NV');
+  await captureState(app, 'other-state');
+  await app.pressControl('Close');
+
   await showSample(app, 'Out of focus');
   await app.page.waitForTimeout(1000);
   await app.pressControl('Read now');

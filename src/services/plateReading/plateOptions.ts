@@ -1,15 +1,17 @@
+import type {Vehicle} from '@curbmark/domain/plate';
 import type {PlateCandidate} from '@curbmark/domain/plateRead';
 import {listSubstitutions} from '@curbmark/domain/similarPlates';
+import some from 'lodash/some';
 import uniq from 'lodash/uniq';
 import uniqBy from 'lodash/uniqBy';
 
-/** A plate that the officer can confirm. For a look-alike, `plate` differs from `rawText`. */
-export interface PlateOption extends PlateCandidate {
-  plate: string;
+/** A vehicle that the officer can confirm, with the read that suggested it. */
+export interface PlateOption extends PlateCandidate, Vehicle {
+  kind: 'read' | 'lookAlike' | 'otherState';
   isKnown: boolean;
 }
 
-const MAX_LOOK_ALIKES = 3;
+const MAX_ALTERNATIVES = 3;
 
 /** Returns `plate` and the plates that differ from it by one or two confusable characters. */
 export function listLookAlikes(plate: string): string[] {
@@ -17,23 +19,40 @@ export function listLookAlikes(plate: string): string[] {
   return uniq([plate, ...substitutions, ...substitutions.flatMap(listSubstitutions)]);
 }
 
-/** Returns the candidates in their order, then their look-alikes that are among `knownPlates`. */
+/** The camera does not read the state, so the same plate from another state is offered too. */
+function listAlternatives(
+  candidate: PlateCandidate,
+  state: string,
+  knownVehicles: Vehicle[],
+): PlateOption[] {
+  const lookAlikes = listLookAlikes(candidate.rawText);
+  return knownVehicles
+    .filter(vehicle =>
+      vehicle.state === state
+        ? lookAlikes.includes(vehicle.plate)
+        : vehicle.plate === candidate.rawText,
+    )
+    .map(vehicle => ({
+      ...candidate,
+      ...vehicle,
+      kind: vehicle.state === state ? 'lookAlike' : 'otherState',
+      isKnown: true,
+    }));
+}
+
+/** Returns the candidates in their order, then the `knownVehicles` that they may stand for. */
 export function listPlateOptions(
   candidates: PlateCandidate[],
-  knownPlates: string[],
+  state: string,
+  knownVehicles: Vehicle[],
 ): PlateOption[] {
-  function createOption(candidate: PlateCandidate, plate: string): PlateOption {
-    return {...candidate, plate, isKnown: knownPlates.includes(plate)};
-  }
-
-  const readOptions = candidates.map(candidate => createOption(candidate, candidate.rawText));
-  const lookAlikeOptions = candidates
-    .flatMap(candidate =>
-      listLookAlikes(candidate.rawText).map(plate => createOption(candidate, plate)),
-    )
-    .filter(option => option.isKnown);
-  return uniqBy([...readOptions, ...lookAlikeOptions], 'plate').slice(
-    0,
-    readOptions.length + MAX_LOOK_ALIKES,
+  const reads = candidates.map((candidate): PlateOption => {
+    const vehicle = {plate: candidate.rawText, state};
+    return {...candidate, ...vehicle, kind: 'read', isKnown: some(knownVehicles, vehicle)};
+  });
+  const alternatives = candidates.flatMap(candidate =>
+    listAlternatives(candidate, state, knownVehicles),
   );
+  const options = uniqBy([...reads, ...alternatives], option => `${option.plate} ${option.state}`);
+  return options.slice(0, reads.length + MAX_ALTERNATIVES);
 }

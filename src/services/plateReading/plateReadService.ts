@@ -22,7 +22,7 @@ const LISTS_WITH_PLATES = [
 export interface PlateReadService {
   /** Reads the middle of the camera's preview. The image is not stored. */
   readSnapshot(camera: SnapshotSource): Promise<PlateCandidate[]>;
-  /** Adds the look-alikes that the downloaded lists hold for `state`. */
+  /** Adds the alternatives that the downloaded lists hold. */
   listOptions(candidates: PlateCandidate[], state: string): Promise<PlateOption[]>;
   /** Stores the read in the outbox, which is the phone's only copy. */
   confirmRead(candidate: PlateCandidate, vehicle: Vehicle): Promise<void>;
@@ -49,10 +49,12 @@ export function createPlateReadService(core: CoreServices): PlateReadService {
       const lists = await Promise.all(
         LISTS_WITH_PLATES.map(name => findReferenceRecords(database, name, 'plate', plates)),
       );
-      const knownPlates = lists
+      const knownVehicles = lists
         .flat()
-        .flatMap(record => (record.plate && record.state === state ? [record.plate] : []));
-      return listPlateOptions(candidates, knownPlates);
+        .flatMap(record =>
+          record.plate && record.state ? [{plate: record.plate, state: record.state}] : [],
+        );
+      return listPlateOptions(candidates, state, knownVehicles);
     },
     async confirmRead({rawText, confidence}, {plate, state}) {
       const {officer} = sessionStore.requireSession();

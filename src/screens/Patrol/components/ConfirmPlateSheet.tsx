@@ -43,11 +43,11 @@ export function ConfirmPlateSheet({
     plate: candidates[0]?.rawText ?? '',
     state: initialState,
   });
+  const state = form.watch('state');
   // The reads themselves are offered at once, and also when the look-alike query fails.
-  const {currentData: options = listPlateOptions(candidates, [])} = useListPlateOptionsQuery({
-    candidates,
-    state: form.watch('state'),
-  });
+  const {currentData: options = listPlateOptions(candidates, state, [])} = useListPlateOptionsQuery(
+    {candidates, state},
+  );
 
   const [confirmVehicle, isConfirming] = useAsyncAction(
     async (vehicle: Vehicle, candidate: PlateCandidate | undefined) => {
@@ -61,9 +61,10 @@ export function ConfirmPlateSheet({
 
   function selectOption(option: PlateOption): void {
     if (isConfidentRead(option)) {
-      confirmVehicle({plate: option.plate, state: form.getValues('state')}, option);
+      confirmVehicle({plate: option.plate, state: option.state}, option);
     } else {
       form.setValue('plate', option.plate, {shouldValidate: true});
+      form.setValue('state', option.state);
       setEditedCandidate(option);
     }
   }
@@ -82,7 +83,7 @@ export function ConfirmPlateSheet({
         <RowGroup>
           {options.map(option => (
             <PlateOptionRow
-              key={option.plate}
+              key={`${option.plate} ${option.state}`}
               option={option}
               onPress={() => selectOption(option)}
             />

@@ -12,7 +12,16 @@ interface Props {
 
 function OptionPill({option}: Pick<Props, 'option'>): ReactElement {
   const {t} = useTranslation();
-  if (option.plate !== option.rawText) {
+  if (option.kind === 'otherState') {
+    return (
+      <StatusPill
+        tone="accent"
+        icon="map-marker"
+        label={t('plateCamera.otherState', {state: option.state})}
+      />
+    );
+  }
+  if (option.kind === 'lookAlike') {
     return (
       <StatusPill tone="accent" icon="approximately-equal" label={t('plateCamera.lookAlike')} />
     );
