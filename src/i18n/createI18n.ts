@@ -4,6 +4,9 @@ import * as es from './es';
 
 export type Language = 'en' | 'es';
 
+/** US Spanish writes 5,000.00, as English does. */
+export const LOCALE_TAGS: Record<Language, string> = {en: 'en', es: 'es-US'};
+
 declare module 'i18next' {
   interface CustomTypeOptions {
     resources: {translation: typeof en};
@@ -21,7 +24,7 @@ export function resolveLanguage(
 export function createI18n(language: Language): i18n {
   const instance = createInstance();
   instance.init({
-    lng: language,
+    lng: LOCALE_TAGS[language],
     fallbackLng: 'en',
     resources: {en: {translation: en}, es: {translation: es}},
     interpolation: {escapeValue: false},

@@ -4,11 +4,11 @@ import {format} from 'date-fns/format';
 import {enUS} from 'date-fns/locale/en-US';
 import {es} from 'date-fns/locale/es';
 import {parseISO} from 'date-fns/parseISO';
-import type {Language} from './createI18n';
+import {LOCALE_TAGS, type Language} from './createI18n';
 
 const LOCALES = {
-  en: {locale: enUS, numberLocale: 'en', shortDatePattern: 'MMM d'},
-  es: {locale: es, numberLocale: 'es-US', shortDatePattern: 'd MMM'},
+  en: {locale: enUS, shortDatePattern: 'MMM d'},
+  es: {locale: es, shortDatePattern: 'd MMM'},
 };
 
 type Instant = Date | string;
@@ -38,14 +38,14 @@ export interface Formatter {
 }
 
 export function createFormatter({language, timeZone, currency}: FormatterOptions): Formatter {
-  const {locale, numberLocale, shortDatePattern} = LOCALES[language];
-  const amountFormat = new Intl.NumberFormat(numberLocale, {
+  const {locale, shortDatePattern} = LOCALES[language];
+  const amountFormat = new Intl.NumberFormat(LOCALE_TAGS[language], {
     style: 'currency',
     currency,
     currencyDisplay: 'narrowSymbol',
     minimumFractionDigits: 2,
   });
-  const countFormat = new Intl.NumberFormat(numberLocale);
+  const countFormat = new Intl.NumberFormat(LOCALE_TAGS[language]);
 
   function formatInstant(instant: Instant, pattern: string): string {
     return format(new TZDate(new Date(instant), timeZone), pattern, {locale});

@@ -61,7 +61,8 @@ export function SegmentedField<Value extends string | number>({
 const styles = StyleSheet.create({
   track: {flexDirection: 'row', borderRadius: SIZES.controlRadius},
   segment: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
