@@ -34,6 +34,8 @@ export function Screen({
     // Under edge-to-edge, Android does not resize the window for the keyboard.
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard covers the navigation bar, for which the footer already leaves room.
+      keyboardVerticalOffset={isAboveTabBar ? 0 : -insets.bottom}
       style={[
         styles.fill,
         {

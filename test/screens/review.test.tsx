@@ -4,7 +4,7 @@ import {buildPayment, startBackOffice} from '../support/backOffice';
 import {buildReport} from '../support/evidence';
 import {renderAdmin} from '../support/renderAdmin';
 import {renderApp} from '../support/renderApp';
-import {fillField, pressButton} from '../support/screenActions';
+import {fillField, pressButton, pressHardwareBack} from '../support/screenActions';
 import {createFeed} from '../support/sessions';
 import {waitUntil} from '../support/waitUntil';
 
@@ -52,6 +52,15 @@ describe('a void request', () => {
       status: 'voided',
       voidReason: 'Tow receipt seen',
     });
+  });
+
+  it('asks before the Back button discards a typed reason', async () => {
+    await pressButton('Void');
+    await fillField('Reason', 'Tow receipt seen');
+
+    pressHardwareBack();
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });
 
   it('leaves the queue when the ticket is upheld', async () => {

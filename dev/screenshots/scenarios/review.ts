@@ -36,6 +36,10 @@ export const runScenario: Scenario = async (session, captureState) => {
   await captureState(app, 'ticket-void-requested');
   await app.pressControl('Uphold');
   await captureState(app, 'uphold');
+  await app.fillField('Reason', 'The sign is visible.');
+  await app.pressControl('Close');
+  await captureState(app, 'uphold-discard');
+  await app.pressControl('Keep editing');
   await app.pressControl('Uphold ticket');
   await app.waitForText('Record payment');
   await app.pressControl('Back');

@@ -2,14 +2,12 @@ import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText} from '../AppText';
 import {Button, type ButtonProps} from '../Button';
-import {Sheet} from './Sheet';
+import {Sheet, type SheetProps} from './Sheet';
 
-interface Props {
-  title: string;
+export interface ConfirmSheetProps extends Omit<SheetProps, 'children'> {
   message: string;
   confirmAction: ButtonProps;
   cancelLabel?: string;
-  onClose(): void;
   /** Shown between the message and the buttons. */
   children?: ReactNode;
 }
@@ -21,10 +19,11 @@ export function ConfirmSheet({
   cancelLabel,
   onClose,
   children,
-}: Props): ReactElement {
+  closesOnGesture,
+}: ConfirmSheetProps): ReactElement {
   const {t} = useTranslation();
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet title={title} closesOnGesture={closesOnGesture} onClose={onClose}>
       <AppText color="textMuted">{message}</AppText>
       {children}
       <Button {...confirmAction} />

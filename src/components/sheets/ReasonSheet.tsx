@@ -5,7 +5,7 @@ import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useSchemaForm} from '../../hooks/useSchemaForm';
 import {ChipGroup} from '../fields/ChipGroup';
 import {FormTextField} from '../fields/FormTextField';
-import {ConfirmSheet} from './ConfirmSheet';
+import {FormSheet} from './FormSheet';
 
 interface Props {
   title: string;
@@ -28,6 +28,7 @@ export function ReasonSheet({
 }: Props): ReactElement {
   const {t} = useTranslation();
   const form = useSchemaForm(voidSchema, {reason: ''});
+  const enteredReason = form.watch('reason');
   const [submitReason, isSubmitting] = useAsyncAction(
     form.handleSubmit(async ({reason}) => {
       await onSubmit(reason);
@@ -36,7 +37,8 @@ export function ReasonSheet({
   );
 
   return (
-    <ConfirmSheet
+    <FormSheet
+      hasChanges={enteredReason !== '' && !suggestedReasons.includes(enteredReason)}
       title={title}
       message={message}
       onClose={onClose}
@@ -48,10 +50,10 @@ export function ReasonSheet({
       }}>
       <ChipGroup
         options={suggestedReasons.map(reason => ({value: reason, label: reason}))}
-        selectedValues={[form.watch('reason')]}
+        selectedValues={[enteredReason]}
         onPress={reason => form.setValue('reason', reason, {shouldValidate: true})}
       />
       <FormTextField control={form.control} name="reason" label={t('common.reason')} multiline />
-    </ConfirmSheet>
+    </FormSheet>
   );
 }

@@ -4,7 +4,14 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import {createContext, useEffect, useRef, type ReactElement, type ReactNode} from 'react';
+import {
+  createContext,
+  useCallback,
+  useEffect,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -18,16 +25,12 @@ import {Row} from '../Row';
 
 export const IsInSheetContext = createContext(false);
 
-interface Props {
+export interface SheetProps {
   title: string;
+  /** Whether a swipe or a tap outside closes the sheet. It is then gone before `onClose` is called. */
+  closesOnGesture?: boolean;
   onClose(): void;
   children: ReactNode;
-}
-
-function Backdrop(props: BottomSheetBackdropProps): ReactElement {
-  return (
-    <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} accessible={false} />
-  );
 }
 
 /** The library's handle is a TalkBack stop with an English label and no action. */
@@ -35,8 +38,16 @@ function Handle(): ReactElement {
   return <View style={[styles.handle, {backgroundColor: useColors().textMuted}]} />;
 }
 
-/** A bottom sheet that is open for as long as it is mounted. */
-export function Sheet({title, onClose, children}: Props): ReactElement {
+/**
+ * A bottom sheet that is open for as long as it is mounted. Its portal renders `children` one commit
+ * late, so a text input's state must live inside them; otherwise Android reverts each keystroke.
+ */
+export function Sheet({
+  title,
+  closesOnGesture = true,
+  onClose,
+  children,
+}: SheetProps): ReactElement {
   const {t} = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
@@ -49,6 +60,19 @@ export function Sheet({title, onClose, children}: Props): ReactElement {
   useBackButton(onClose);
   // A tab stays mounted when a pressed notification opens another one.
   useBlurEffect(onClose);
+
+  const renderBackdrop = useCallback(
+    (props: BottomSheetBackdropProps) => (
+      <BottomSheetBackdrop
+        {...props}
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        pressBehavior={closesOnGesture ? 'close' : 'none'}
+        accessible={false}
+      />
+    ),
+    [closesOnGesture],
+  );
 
   function handleDismiss(): void {
     // The modal also reports the end of the animation that follows an unmount. By then the parent
@@ -66,7 +90,8 @@ export function Sheet({title, onClose, children}: Props): ReactElement {
       stackBehavior="push"
       topInset={insets.top + SIZES.touchTarget}
       keyboardBlurBehavior="restore"
-      backdropComponent={Backdrop}
+      enablePanDownToClose={closesOnGesture}
+      backdropComponent={renderBackdrop}
       backgroundStyle={[styles.background, {backgroundColor: colors.background}]}
       handleComponent={Handle}>
       <BottomSheetScrollView

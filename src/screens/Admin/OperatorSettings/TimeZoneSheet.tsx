@@ -17,12 +17,12 @@ interface Props {
   onClose(): void;
 }
 
-export function TimeZoneSheet({selectedName, onSelect, onClose}: Props): ReactElement {
+function TimeZoneOptions({selectedName, onSelect}: Omit<Props, 'onClose'>): ReactElement {
   const {t} = useTranslation();
   const [searchText, setSearchText] = useState('');
   const matches = searchTimeZones(searchText);
   return (
-    <Sheet title={t('admin.settings.timeZone')} onClose={onClose}>
+    <>
       <SearchField
         placeholder={t('admin.settings.searchTimeZones')}
         value={searchText}
@@ -56,6 +56,15 @@ export function TimeZoneSheet({selectedName, onSelect, onClose}: Props): ReactEl
           {t('common.searchForMore')}
         </AppText>
       )}
+    </>
+  );
+}
+
+export function TimeZoneSheet({onClose, ...props}: Props): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <Sheet title={t('admin.settings.timeZone')} onClose={onClose}>
+      <TimeZoneOptions {...props} />
     </Sheet>
   );
 }

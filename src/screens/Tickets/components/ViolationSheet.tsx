@@ -21,7 +21,11 @@ interface Props {
   onClose(): void;
 }
 
-export function ViolationSheet({violations, selectedId, onSelect, onClose}: Props): ReactElement {
+function ViolationOptions({
+  violations,
+  selectedId,
+  onSelect,
+}: Omit<Props, 'onClose'>): ReactElement {
   const {t} = useTranslation();
   const {formatAmount} = useFormatter();
   const [searchText, setSearchText] = useState('');
@@ -30,7 +34,7 @@ export function ViolationSheet({violations, selectedId, onSelect, onClose}: Prop
   );
 
   return (
-    <Sheet title={t('tickets.violation')} onClose={onClose}>
+    <>
       {violations.length >= MIN_SEARCHABLE_COUNT && (
         <SearchField
           placeholder={t('tickets.searchViolations')}
@@ -63,6 +67,15 @@ export function ViolationSheet({violations, selectedId, onSelect, onClose}: Prop
           {t('common.searchForMore')}
         </AppText>
       )}
+    </>
+  );
+}
+
+export function ViolationSheet({onClose, ...props}: Props): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <Sheet title={t('tickets.violation')} onClose={onClose}>
+      <ViolationOptions {...props} />
     </Sheet>
   );
 }

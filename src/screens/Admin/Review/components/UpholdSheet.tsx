@@ -3,7 +3,7 @@ import {upholdSchema} from '@curbmark/domain/ticketReview';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FormTextField} from '../../../../components/fields/FormTextField';
-import {ConfirmSheet} from '../../../../components/sheets/ConfirmSheet';
+import {FormSheet} from '../../../../components/sheets/FormSheet';
 import {useAsyncAction} from '../../../../hooks/useAsyncAction';
 import {useSchemaForm} from '../../../../hooks/useSchemaForm';
 import {useUpholdTicketMutation} from '../../../../redux/endpoints/reviewEndpoints';
@@ -25,7 +25,8 @@ export function UpholdSheet({ticket, onClose}: Props): ReactElement {
     }),
   );
   return (
-    <ConfirmSheet
+    <FormSheet
+      hasChanges={form.formState.isDirty}
       title={t('review.uphold.title')}
       message={t('review.uphold.message')}
       confirmAction={{
@@ -41,6 +42,6 @@ export function UpholdSheet({ticket, onClose}: Props): ReactElement {
         placeholder={t('common.optional')}
         multiline
       />
-    </ConfirmSheet>
+    </FormSheet>
   );
 }
