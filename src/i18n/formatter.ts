@@ -5,6 +5,7 @@ import {enUS} from 'date-fns/locale/en-US';
 import {es} from 'date-fns/locale/es';
 import {parseISO} from 'date-fns/parseISO';
 import {LOCALE_TAGS, type Language} from './createI18n';
+import {preventLineBreaks} from './preventLineBreaks';
 
 const LOCALES = {
   en: {locale: enUS, shortDatePattern: 'MMM d'},
@@ -48,7 +49,8 @@ export function createFormatter({language, timeZone, currency}: FormatterOptions
   const countFormat = new Intl.NumberFormat(LOCALE_TAGS[language]);
 
   function formatInstant(instant: Instant, pattern: string): string {
-    return format(new TZDate(new Date(instant), timeZone), pattern, {locale});
+    const text = format(new TZDate(new Date(instant), timeZone), pattern, {locale});
+    return text.replace(/ [AP]M$/, preventLineBreaks);
   }
 
   return {

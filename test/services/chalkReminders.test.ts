@@ -40,7 +40,7 @@ it('shows a reminder when the mark is due and not before, with the app closed', 
 
   services.device.clock.advanceTime(3 * MINUTE_MS);
   expect(notifications.listShownNotifications()).toMatchObject([
-    {title: '7KLM402 is due for a recheck', body: '118 Main St · Downtown · Chalked 1:30 PM'},
+    {title: '7KLM402 is due for a recheck', body: '118 Main St · Downtown · Chalked 1:30\u00a0PM'},
   ]);
 });
 

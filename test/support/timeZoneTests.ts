@@ -30,7 +30,7 @@ export function defineTimeZoneTests() {
   it("formats an instant in the operator's time zone", () => {
     const {formatDateTime} = createFormatter({language: 'en', timeZone, currency: 'USD'});
 
-    expect(formatDateTime('2027-01-08T21:30:00Z')).toBe('Jan 8, 2027, 1:30 PM');
+    expect(formatDateTime('2027-01-08T21:30:00Z')).toBe('Jan 8, 2027, 1:30\u00a0PM');
   });
 
   it.each(['en', 'es'])('formats an amount in language %s', language => {

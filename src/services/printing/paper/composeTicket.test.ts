@@ -14,7 +14,10 @@ it('prints the plate and the state in large type', () => {
 
 it("prints the date and the time in the operator's time zone", () => {
   expect(composeUsualTicket({issuedAt: '2027-01-09T07:59:00.000Z'})).toEqual(
-    expect.arrayContaining([createField('Date', 'Jan 8, 2027'), createField('Time', '11:59 PM')]),
+    expect.arrayContaining([
+      createField('Date', 'Jan 8, 2027'),
+      createField('Time', '11:59\u00a0PM'),
+    ]),
   );
 });
 
@@ -39,8 +42,8 @@ it('prints only the last four characters of the VIN', () => {
 it('prints both chalk observations', () => {
   expect(composeUsualTicket({chalkEvidence: LONGEST_TICKET.chalkEvidence})).toEqual(
     expect.arrayContaining([
-      createField('Chalked', 'Jan 8, 12:20 PM'),
-      createField('Rechecked', 'Jan 8, 1:29 PM'),
+      createField('Chalked', 'Jan 8, 12:20\u00a0PM'),
+      createField('Rechecked', 'Jan 8, 1:29\u00a0PM'),
       createField('Valve stems', 'Front 3, rear 9'),
     ]),
   );
