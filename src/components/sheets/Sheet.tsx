@@ -92,7 +92,10 @@ export function Sheet({
       keyboardBlurBehavior="restore"
       enablePanDownToClose={closesOnGesture}
       backdropComponent={renderBackdrop}
-      backgroundStyle={[styles.background, {backgroundColor: colors.background}]}
+      backgroundStyle={[
+        styles.background,
+        {backgroundColor: colors.background, borderColor: colors.border},
+      ]}
       handleComponent={Handle}>
       <BottomSheetScrollView
         keyboardShouldPersistTaps="handled"
@@ -110,7 +113,11 @@ export function Sheet({
 }
 
 const styles = StyleSheet.create({
-  background: {borderTopLeftRadius: SIZES.sheetRadius, borderTopRightRadius: SIZES.sheetRadius},
+  background: {
+    borderWidth: 1,
+    borderTopLeftRadius: SIZES.sheetRadius,
+    borderTopRightRadius: SIZES.sheetRadius,
+  },
   handle: {alignSelf: 'center', width: 32, height: 4, marginVertical: 10, borderRadius: 2},
   content: {paddingHorizontal: SIZES.pageMargin, gap: SIZES.gap},
   header: {marginRight: -SIZES.gap, marginBottom: -SIZES.smallGap},
