@@ -49,6 +49,16 @@ function createSearchCondition(
   return sql`${sql.join(conditions.filter(Boolean), sql` and `)}`;
 }
 
+/**
+ * The planner assumes that matches are spread over time, and scans the `issued_at` index until it
+ * has a page. But a number prefix names a device, whose tickets can all be old. No index provides
+ * the order of `issued_at + interval '0'`, so that expression makes it use the prefix indexes. A
+ * `search` of one character has too many matches for that.
+ */
+function getSortExpression(search = ''): RawBuilder<unknown> {
+  return search.length > 1 ? sql`issued_at + interval '0'` : sql`issued_at`;
+}
+
 /** Selects up to `limit` matching tickets after `cursor`, newest first. */
 export function selectTickets(
   database: Database,
@@ -59,7 +69,7 @@ export function selectTickets(
     .selectFrom('tickets')
     .selectAll()
     .where(createSearchCondition(criteria, calendar))
-    .orderBy('issuedAt', 'desc')
+    .orderBy(getSortExpression(criteria.search), 'desc')
     .orderBy('id', 'desc')
     .limit(limit);
   return cursor
