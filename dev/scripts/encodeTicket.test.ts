@@ -13,7 +13,12 @@ function runEncodeTicket(fileContent, width = '576') {
   const outputPath = path.join(directory, 'ticket.zpl');
   writeFileSync(ticketPath, fileContent);
   const command = ['--import', 'tsx', path.join(__dirname, 'encodeTicket.ts')];
-  const options = ['--language=zpl', `--width=${width}`, `--ticket=${ticketPath}`, `--output=${outputPath}`];
+  const options = [
+    '--language=zpl',
+    `--width=${width}`,
+    `--ticket=${ticketPath}`,
+    `--output=${outputPath}`,
+  ];
   return {...spawnSync(process.execPath, [...command, ...options], {encoding: 'utf8'}), outputPath};
 }
 

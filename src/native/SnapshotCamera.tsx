@@ -7,16 +7,20 @@ import {createNativeFrame} from './nativeFrame';
 export function SnapshotCamera({ref, ...cameraProps}: SnapshotCameraProps): ReactElement {
   const cameraRef = useRef<CameraRef>(null);
 
-  useImperativeHandle(ref, () => ({
-    async takeSnapshot() {
-      try {
-        return cameraRef.current && createNativeFrame(await cameraRef.current.takeSnapshot());
-      } catch {
-        // It throws until the preview has a frame. A camera failure arrives through onError.
-        return null;
-      }
-    },
-  }), []);
+  useImperativeHandle(
+    ref,
+    () => ({
+      async takeSnapshot() {
+        try {
+          return cameraRef.current && createNativeFrame(await cameraRef.current.takeSnapshot());
+        } catch {
+          // It throws until the preview has a frame. A camera failure arrives through onError.
+          return null;
+        }
+      },
+    }),
+    [],
+  );
 
   return <BackCamera {...cameraProps} ref={cameraRef} />;
 }

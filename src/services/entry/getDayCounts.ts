@@ -23,7 +23,10 @@ export async function getDayCounts(
   const gateCounts = await findReferenceRecords(transaction, 'gateCounts', 'eventId', [eventId]);
   const downloadedVersion = Math.max(0, ...gateCounts.map(({version}) => version));
   const dayStart = getStartOfDate(today, timeZone);
-  const localCounts = keyBy(await countScansAfter(transaction, eventId, downloadedVersion, dayStart), 'result');
+  const localCounts = keyBy(
+    await countScansAfter(transaction, eventId, downloadedVersion, dayStart),
+    'result',
+  );
   const remainingCount = await countRemainingPasses(transaction, eventId);
 
   function countScans(result: ScanResult): number {
