@@ -18,7 +18,7 @@ import {RecoveryScreen} from './screens/Startup/RecoveryScreen';
 import {SplashScreen} from './screens/Startup/SplashScreen';
 
 function StartedApp(): ReactElement {
-  const {capabilities, printerService, syncService} = useServices();
+  const {capabilities, openFormStore, printerService, syncService} = useServices();
   const {theme, language} = useAppSelector(state => state.preferences);
   const settings = useAppSelector(selectSettings);
   useForegroundEffect(syncService.resumeSync);
@@ -29,7 +29,10 @@ function StartedApp(): ReactElement {
       <LocaleProvider
         language={resolveLanguage(language, capabilities.deviceInfo.languageCode)}
         settings={settings}>
-        <ErrorBoundary renderFallback={resetError => <RecoveryScreen onRetry={resetError} />}>
+        <ErrorBoundary
+          // Reopening a form that caused the error would repeat it.
+          onError={openFormStore.clearOpenForm}
+          renderFallback={resetError => <RecoveryScreen onRetry={resetError} />}>
           <ToastProvider>
             <RootNavigator />
           </ToastProvider>

@@ -1,6 +1,7 @@
 import {Component, type ReactNode} from 'react';
 
 interface Props {
+  onError(): void;
   renderFallback(resetError: () => void): ReactNode;
   children: ReactNode;
 }
@@ -14,6 +15,10 @@ export class ErrorBoundary extends Component<Props, State> {
 
   static getDerivedStateFromError(): State {
     return {hasError: true};
+  }
+
+  componentDidCatch(): void {
+    this.props.onError();
   }
 
   render(): ReactNode {

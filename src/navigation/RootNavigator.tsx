@@ -27,6 +27,7 @@ import {TicketDetailScreen} from '../screens/Tickets/TicketDetailScreen';
 import {ADMIN_SCREENS} from './adminScreens';
 import {HomeTabs} from './HomeTabs';
 import {Stack} from './routes';
+import {useOpenFormNavigation} from './useOpenFormNavigation';
 
 function selectFirstRoute(state: RootState): 'SignIn' | 'ShiftStart' | 'Home' {
   const {session} = state.auth;
@@ -39,10 +40,12 @@ function selectFirstRoute(state: RootState): 'SignIn' | 'ShiftStart' | 'Home' {
 export function RootNavigator(): ReactElement {
   const colors = useColors();
   const firstRoute = useAppSelector(selectFirstRoute);
+  const openFormProps = useOpenFormNavigation(firstRoute);
   return (
     // The key unmounts every screen at once when the session or the shift that they need ends.
     <NavigationContainer
       key={firstRoute}
+      {...openFormProps}
       theme={{...DefaultTheme, colors: {...DefaultTheme.colors, ...colors}}}>
       <BottomSheetModalProvider>
         <Stack.Navigator

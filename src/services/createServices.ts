@@ -8,6 +8,7 @@ import {loadSessionStore} from './auth/sessionStore';
 import {createChalkReminders, type ChalkReminders} from './chalk/chalkReminders';
 import {createChalkService, type ChalkService} from './chalk/chalkService';
 import {createDraftService, type DraftService} from './drafts/draftService';
+import {loadOpenFormStore, type OpenFormStore} from './drafts/openFormStore';
 import {createEntryService, type EntryService} from './entry/entryService';
 import {
   createNotificationService,
@@ -38,6 +39,7 @@ export interface Services extends ServiceContext {
   chalkReminders: ChalkReminders;
   chalkService: ChalkService;
   notificationService: NotificationService;
+  openFormStore: OpenFormStore;
   photoService: PhotoService;
   draftService: DraftService;
   entryService: EntryService;
@@ -79,6 +81,7 @@ export async function createServices(capabilities: DeviceCapabilities): Promise<
     sessionStore,
   };
 
+  const openFormStore = await loadOpenFormStore(context);
   const preferenceService = await loadPreferenceService(context);
   const shiftStore = await loadShiftStore(context);
   const referenceService = await loadReferenceService({...context, shiftStore});
@@ -117,6 +120,7 @@ export async function createServices(capabilities: DeviceCapabilities): Promise<
     chalkReminders,
     chalkService,
     notificationService,
+    openFormStore,
     photoService,
     draftService,
     entryService,

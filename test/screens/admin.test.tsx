@@ -3,16 +3,11 @@ import {OFFICER, SUPERVISOR} from '../../dev/seed/testLogins';
 import {EXPIRED_METER, RIVERSIDE, ZONES} from '../../dev/seed/town';
 import {createNetworkError} from '../../dev/standIns/network';
 import {buildPermit} from '../support/builders';
-import {renderAdmin} from '../support/renderAdmin';
+import {renderAdmin, saveForm} from '../support/renderAdmin';
 import {renderApp} from '../support/renderApp';
 import {fillField, openTab, pressButton} from '../support/screenActions';
 import {startEmptyBackend} from '../support/testBackend';
 import {waitUntil} from '../support/waitUntil';
-
-async function saveForm() {
-  await pressButton('Save');
-  await screen.findByText('Saved.');
-}
 
 async function renderFreshInstall(officer) {
   const backend = await startEmptyBackend();

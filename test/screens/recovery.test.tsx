@@ -3,8 +3,9 @@ import initSqlJs from 'sql.js';
 import {createHeadlessStandIns} from '../../dev/backend/headlessDevice';
 import {createSqlJsExecutor} from '../../dev/standIns/sqlExecutor';
 import {App} from '../../src/App';
+import {renderAdmin} from '../support/renderAdmin';
 import {launchApp, renderApp} from '../support/renderApp';
-import {checkPlate, pressButton} from '../support/screenActions';
+import {checkPlate, fillField, pressButton} from '../support/screenActions';
 import {startTestBackend} from '../support/testBackend';
 
 it('explains a damaged database', async () => {
@@ -29,14 +30,31 @@ it('starts on Try again once a full device has space', async () => {
   expect(await screen.findByLabelText('E-mail')).toBeOnTheScreen();
 });
 
-it('recovers from a render error with the shift intact', async () => {
+function FailingInput() {
+  throw new Error('Render failure');
+}
+
+function restartWithFailingSheets(device) {
   jest.spyOn(console, 'error').mockImplementation(() => {});
-  const {device} = await renderApp();
   screen.unmount();
-  const FailingInput = () => {
-    throw new Error('Render failure');
-  };
   render(<App capabilities={{...device, SheetTextInput: FailingInput}} />);
+}
+
+it('does not reopen the form that had a render error', async () => {
+  const {device} = await renderAdmin('Operator settings');
+  await fillField('Notice', 'Pay at the harbor office.');
+  restartWithFailingSheets(device);
+  await pressButton(/Time zone/);
+  await screen.findByText('Something went wrong');
+
+  await pressButton('Try again');
+
+  expect(await screen.findByRole('button', {name: /Open Admin/})).toBeOnTheScreen();
+});
+
+it('recovers from a render error with the shift intact', async () => {
+  const {device} = await renderApp();
+  restartWithFailingSheets(device);
   await checkPlate('3RTB516');
   await pressButton('Issue Ticket');
   await pressButton('Violation');

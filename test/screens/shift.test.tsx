@@ -3,7 +3,7 @@ import {fireEvent, screen} from '@testing-library/react-native';
 import {createHeadlessStandIns} from '../../dev/backend/headlessDevice';
 import {OFFICER} from '../../dev/seed/testLogins';
 import {RIVERSIDE} from '../../dev/seed/town';
-import {launchApp, renderApp} from '../support/renderApp';
+import {launchApp, renderApp, restartApp} from '../support/renderApp';
 import {
   fillField,
   openTab,
@@ -61,8 +61,7 @@ it('accepts the mailed code after Android has ended the app', async () => {
   await pressButton('Send code');
   await screen.findByLabelText('Sign-in code');
 
-  screen.unmount();
-  launchApp(device);
+  restartApp(device);
   await fillField('Sign-in code', (await mail).signInCode);
 
   expect(await screen.findByText('Dana Ortiz · Badge 214')).toBeOnTheScreen();

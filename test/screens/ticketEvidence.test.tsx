@@ -2,7 +2,7 @@ import {screen} from '@testing-library/react-native';
 import {SAMPLE_COORDINATES} from '../../dev/standIns/location';
 import {SAMPLE_PHOTO_URI} from '../../dev/standIns/photoPicker';
 import {buildTicketDraft} from '../support/builders';
-import {launchApp, renderApp} from '../support/renderApp';
+import {renderApp, restartApp} from '../support/renderApp';
 import {checkPlate, fillField, fillTicketForm, pressButton} from '../support/screenActions';
 import {waitUntil} from '../support/waitUntil';
 
@@ -129,8 +129,7 @@ describe('drafts', () => {
     await fillField('Notes', 'Blocking the ramp');
     await waitUntil(async () => expect((await listDrafts(database))[0].data).toContain('ramp'));
 
-    screen.unmount();
-    launchApp(device);
+    restartApp(device);
     await pressButton('Continue');
 
     expect(await screen.findByLabelText('Notes')).toHaveDisplayValue('Blocking the ramp');
@@ -145,8 +144,7 @@ describe('drafts', () => {
     await pressButton('Take photo');
     await waitUntil(() => expect(device.photoPicker.takePhoto).toHaveBeenCalled());
 
-    screen.unmount();
-    launchApp(device);
+    restartApp(device);
     await pressButton('Continue');
 
     expect(await screen.findByLabelText('Photo 1 of 1')).toBeOnTheScreen();

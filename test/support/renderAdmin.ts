@@ -12,6 +12,11 @@ export async function renderAdmin(tileName, options = {}) {
   return {...app, listRecords};
 }
 
+export async function saveForm() {
+  await pressButton('Save');
+  await screen.findByText('Saved.');
+}
+
 /** Chooses the option with `value` in a PickerField. */
 export async function pickValue(label, value) {
   fireEvent(await screen.findByLabelText(label), 'valueChange', value);

@@ -3,9 +3,14 @@ import {TextInput} from 'react-native';
 import {App} from '../../src/App';
 import {createTestServices} from './testServices';
 
-/** Renders the whole app on `device`. Call `screen.unmount()` first to simulate a restart. */
+/** Renders the whole app on `device`. */
 export function launchApp(device) {
   render(<App capabilities={{...device, SheetTextInput: TextInput}} />);
+}
+
+export function restartApp(device) {
+  screen.unmount();
+  launchApp(device);
 }
 
 /**

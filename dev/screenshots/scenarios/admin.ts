@@ -48,10 +48,14 @@ export const runScenario: Scenario = async (session, captureState) => {
   await app.fillField('Type', 'Resident');
   await app.pressControl('Back');
   await captureState(app, 'discard');
+  await app.page.reload();
+  await app.waitForText('New permit');
+  await captureState(app, 'form-restored');
+  await app.pressControl('Back');
   await app.pressControl('Discard');
 
   await app.page.route('**/api/reference/permits?*', route => route.abort());
-  await app.fillField('Search plate or type', '');
+  await app.fillField('Search plate or type', 'ABC');
   await app.waitForText('Try again');
   await captureState(app, 'list-error');
 };

@@ -1,4 +1,5 @@
 import type {zoneInputSchema} from '@curbmark/domain/reference';
+import isEqual from 'lodash/isEqual';
 import {useState, type ReactElement} from 'react';
 import {useController, type Control} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -9,17 +10,23 @@ interface Props {
   control: Control<z.input<typeof zoneInputSchema>, unknown, z.output<typeof zoneInputSchema>>;
 }
 
+function parseCodes(text: string): string[] {
+  return [...new Set(text.split('\n').map(line => line.trim()))].filter(Boolean);
+}
+
 /** Edits the list of codes as lines of text. */
 export function FeedCodesField({control}: Props): ReactElement {
   const {t} = useTranslation();
   const {field, fieldState} = useController({control, name: 'feedCodes'});
-  const [text, setText] = useState(field.value?.join('\n'));
+  const [typedText, setTypedText] = useState('');
+  // The typed text keeps its blank lines and spaces for as long as it matches the value.
+  const text = isEqual(parseCodes(typedText), field.value) ? typedText : field.value?.join('\n');
   // An error in one code arrives as an array with an entry at that code's index.
   const [error] = [fieldState.error].flat();
 
   function changeText(newText: string): void {
-    setText(newText);
-    field.onChange([...new Set(newText.split('\n').map(line => line.trim()))].filter(Boolean));
+    setTypedText(newText);
+    field.onChange(parseCodes(newText));
   }
 
   return (

@@ -11,6 +11,7 @@ import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {getFailureMessage} from '../../../i18n/getFailureMessage';
 import {selectIsOnline} from '../../../redux/slices/syncSlice';
 import {convertToFailure} from '../../../services/errors';
+import {useFormRestoration} from '../useFormRestoration';
 import {ConnectionBanner} from './ConnectionBanner';
 import {DeleteButton, type Deletion} from './DeleteButton';
 
@@ -49,6 +50,7 @@ export function FormScreen<Input extends FieldValues, Output>({
   const showToast = useToast();
   const isOnline = useAppSelector(selectIsOnline);
   const {dirtyFields} = useFormState({control: form.control});
+  useFormRestoration(form);
 
   async function closeAfterRequest(request: Promise<unknown>, toastText: string): Promise<void> {
     await request;
