@@ -26,6 +26,9 @@ export function isFieldRequired(field: ImportField): boolean {
 export const DATE_ORDERS = ['monthFirst', 'dayFirst'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
+/** What happens to a vehicle's permit for a zone that no row of the file names. */
+export const UNLISTED_ZONE_ACTIONS = ['keep', 'replace'] as const;
+
 /** Field → header. Null means that no column supplies the field. */
 export const columnMappingSchema = z.record(z.string(), z.string().nullable());
 export type ColumnMapping = z.infer<typeof columnMappingSchema>;
@@ -38,6 +41,7 @@ export const importOptionsSchema = z.object({
   /** A field that it omits gets the suggested column. */
   columnMapping: columnMappingSchema.optional(),
   dateOrder: z.enum(DATE_ORDERS).optional(),
+  unlistedZoneAction: z.enum(UNLISTED_ZONE_ACTIONS).optional(),
 });
 export type ImportOptions = z.infer<typeof importOptionsSchema>;
 
@@ -79,6 +83,7 @@ export const IMPORT_ERROR_CODES = [
   'unknownSheet',
   'unknownStatus',
   'unknownZone',
+  'unlistedZone',
   'unsupportedFormat',
 ] as const;
 export type ImportErrorCode = (typeof IMPORT_ERROR_CODES)[number];

@@ -1,5 +1,7 @@
 import {MAX_IMPORT_BYTES} from '@curbmark/domain/imports';
 import {screen} from '@testing-library/react-native';
+import {createApiKeyClient} from '../../dev/backend/clients';
+import {postImport} from '../../dev/backend/postImport';
 import {createDocumentPickerStandIn} from '../../dev/standIns/documentPicker';
 import {createNetworkError} from '../../dev/standIns/network';
 import {pickValue, renderAdmin} from '../support/renderAdmin';
@@ -7,12 +9,17 @@ import {pressButton} from '../support/screenActions';
 
 const PERMIT_FILE = 'Plate,Zone,From,To\nABC123,Downtown,2027-01-01,2027-12-31';
 
-async function chooseFile(tileName, content, fileName = 'list.csv') {
+async function openImport(tileName, content, fileName = 'list.csv') {
   const prepare = ({device}) => {
     device.documentPicker = createDocumentPickerStandIn(async () => new File([content], fileName));
   };
   const app = await renderAdmin(tileName, {prepare});
   await pressButton('Import');
+  return app;
+}
+
+async function chooseFile(tileName, content, fileName) {
+  const app = await openImport(tileName, content, fileName);
   await pressButton('Choose file');
   return app;
 }
@@ -62,6 +69,18 @@ it('lets the supervisor choose the order of ambiguous dates', async () => {
   await pressButton('Show preview');
 
   expect(await screen.findByText(/Through Jun 1, 2027/)).toBeOnTheScreen();
+});
+
+it('lets the supervisor keep a permit for a zone that the file does not name', async () => {
+  const {backend} = await openImport('Permits', PERMIT_FILE.replace('Downtown', 'Riverside'));
+  await postImport(await createApiKeyClient(backend, 'backOffice'), 'permits', PERMIT_FILE);
+  await pressButton('Choose file');
+  await screen.findByText(/ABC123 already has a permit for Downtown/);
+
+  await pickValue('Permits for other zones', 'keep');
+  await pressButton('Show preview');
+
+  expect(await screen.findByLabelText('New: 1')).toBeOnTheScreen();
 });
 
 it('lists an error by row and column, and offers no import', async () => {

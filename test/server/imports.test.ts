@@ -150,6 +150,74 @@ it('reports an interrupted import, which a repeat completes', async () => {
   expect(await listRecords('permits')).toHaveLength(1200);
 });
 
+describe('a Riverside row for a vehicle with a Downtown permit', () => {
+  const DOWNTOWN_ROW = 'ABC123,CA,Downtown,2027-01-01,2027-12-31';
+  const RIVERSIDE_ROW = 'ABC123,CA,Riverside,2027-01-01,2027-12-31';
+  const DOWNTOWN_FILE = `${PERMIT_HEADER}\n${DOWNTOWN_ROW}`;
+  const RIVERSIDE_FILE = `${PERMIT_HEADER}\n${RIVERSIDE_ROW}`;
+
+  async function importDowntownPermit() {
+    const {client, listRecords} = await startImportBackend();
+    await postImport(client, 'permits', DOWNTOWN_FILE);
+    const listZoneIds = async () =>
+      (await listRecords('permits')).flatMap(permit => permit.zoneIds).sort();
+    return {client, listZoneIds};
+  }
+
+  it('is refused as ambiguous when no row names Downtown', async () => {
+    const {client} = await importDowntownPermit();
+
+    const response = await postImport(client, 'permits', RIVERSIDE_FILE);
+
+    expect(response).toMatchObject({
+      status: 422,
+      data: {errors: [{column: 'Zones', message: expect.stringMatching(/ABC123.*Downtown/)}]},
+    });
+  });
+
+  it('is refused before an earlier batch is written', async () => {
+    const {client, listZoneIds} = await importDowntownPermit();
+    const text = `${buildPermitFile(1200).replaceAll('Downtown', 'Riverside')}\n${RIVERSIDE_ROW}`;
+
+    await postImport(client, 'permits', text);
+
+    expect(await listZoneIds()).toEqual([DOWNTOWN.id]);
+  });
+
+  it('adds a permit with unlistedZoneAction=keep', async () => {
+    const {client, listZoneIds} = await importDowntownPermit();
+
+    await postImport(client, 'permits', RIVERSIDE_FILE, {unlistedZoneAction: 'keep'});
+
+    expect(await listZoneIds()).toEqual([DOWNTOWN.id, RIVERSIDE.id]);
+  });
+
+  it('updates the permit with unlistedZoneAction=replace', async () => {
+    const {client, listZoneIds} = await importDowntownPermit();
+
+    await postImport(client, 'permits', RIVERSIDE_FILE, {unlistedZoneAction: 'replace'});
+
+    expect(await listZoneIds()).toEqual([RIVERSIDE.id]);
+  });
+
+  it('needs no unlistedZoneAction once it has a permit of its own', async () => {
+    const {client} = await importDowntownPermit();
+    await postImport(client, 'permits', RIVERSIDE_FILE, {unlistedZoneAction: 'keep'});
+
+    const {data} = await postImport(client, 'permits', RIVERSIDE_FILE);
+
+    expect(data).toMatchObject({errors: [], createdCount: 0, updatedCount: 0});
+  });
+
+  it('updates the permit when another row names Downtown', async () => {
+    const {client} = await importDowntownPermit();
+
+    const {data} = await postImport(client, 'permits', `${buildPermitFile(1)}\n${RIVERSIDE_ROW}`);
+
+    expect(data).toMatchObject({errors: [], createdCount: 1, updatedCount: 1});
+  });
+});
+
 describe('passes', () => {
   it('keeps the use and the revocation of a pass that is imported again', async () => {
     const {backend, client, listRecords} = await startImportBackend();

@@ -11,6 +11,9 @@ const FILE_WITH_ERRORS = `Plate,State,Zone,From,To
 8TRW115,Calif,Downtown,2027-01-01,2027-02-30
 ?,NV,Riverside,2027-06-01,2027-05-31`;
 
+const FILE_FOR_ONE_ZONE = `Plate,State,Zone,From,To
+6RES000,CA,Riverside,2027-01-01,2027-06-01`;
+
 function createPermitRows(rowCount: number): string[][] {
   return Array.from({length: rowCount}, (_value, index) => [
     `6RES${String(index).padStart(3, '0')}`,
@@ -63,4 +66,10 @@ export const runScenario: Scenario = async (session, captureState) => {
   await app.pressControl('Import 5,000 rows');
   await app.waitForText('Import complete');
   await captureState(app, 'done');
+
+  await app.pressControl('Done');
+  await app.pressControl('Import');
+  await chooseFile(app, 'Choose file', {name: 'Riverside.csv', content: FILE_FOR_ONE_ZONE});
+  await app.waitForText('Permits for other zones');
+  await captureState(app, 'unlisted-zone');
 };

@@ -2,6 +2,7 @@
 import type {ImportRow} from '@curbmark/domain/imports';
 import type {ImportJob} from './ImportJob';
 import {parseImportFile} from './parseImportFile';
+import {getUnlistedZones} from './records/unlistedZones';
 import type {ParserMessage} from './runParser';
 
 const BATCH_ROW_COUNT = 500;
@@ -37,5 +38,5 @@ process.on('message', (job: ImportJob) => {
       sendMessage({kind: 'batch', batch});
     }
   }
-  sendMessage({kind: 'summary', summary});
+  sendMessage({kind: 'summary', summary, unlistedZones: getUnlistedZones(job, rowGroups.flat())});
 });

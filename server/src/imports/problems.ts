@@ -60,6 +60,8 @@ const MESSAGES: Record<ImportErrorCode, (params: Params) => string> = {
   unknownStatus: ({value}) =>
     `The status "${value}" could mean valid or cancelled. Change it to Valid, remove the row, or set status to null in columnMapping`,
   unknownZone: ({value}) => `No zone is named "${value}". Correct the name, or add the zone first`,
+  unlistedZone: ({value, zoneName}) =>
+    `"${value}" has a permit for "${zoneName}", which no row of the file names. Set unlistedZoneAction to keep or replace such permits`,
   unsupportedFormat: ({value}) => `"${value}" is not a .csv, .tsv, .txt or .xlsx file`,
 };
 

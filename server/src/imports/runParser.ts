@@ -4,6 +4,7 @@ import type {ImportReport} from '@curbmark/domain/imports';
 import {MINUTE_MS} from '@curbmark/domain/time';
 import {HttpError} from '../http/errors';
 import type {ImportJob} from './ImportJob';
+import type {ZoneName} from './values/zones';
 
 const PARSER_TIMEOUT_MS = 2 * MINUTE_MS;
 const PARSER_HEAP_MEGABYTES = 2048;
@@ -11,10 +12,12 @@ const PARSER_HEAP_MEGABYTES = 2048;
 type ParseSummary = Omit<ImportReport, 'createdCount' | 'updatedCount' | 'previewRows'>;
 
 export type ParserMessage =
-  {kind: 'batch'; batch: string} | {kind: 'summary'; summary: ParseSummary};
+  | {kind: 'batch'; batch: string}
+  | {kind: 'summary'; summary: ParseSummary; unlistedZones: ZoneName[]};
 
-interface ParserOutput {
+export interface ParserOutput {
   summary: ParseSummary;
+  unlistedZones: ZoneName[];
   /** JSON arrays of ImportRow. Deserializing them all at once would block the event loop. */
   batches: string[];
 }
@@ -34,7 +37,7 @@ export function runParser(job: ImportJob): Promise<ParserOutput> {
       if (message.kind === 'batch') {
         batches.push(message.batch);
       } else {
-        resolve({summary: message.summary, batches});
+        resolve({summary: message.summary, unlistedZones: message.unlistedZones, batches});
         child.disconnect();
       }
     });

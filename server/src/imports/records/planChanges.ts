@@ -7,6 +7,8 @@ import {matchRecords, type StoredRecord} from './matchRecords';
 
 export interface Change {
   action: 'create' | 'update' | 'none';
+  /** The record before the import, if the row matches one. */
+  storedRecord?: StoredRecord;
   /** The record after the import. */
   record: StoredRecord;
 }
@@ -15,7 +17,7 @@ function planUpdate(storedRecord: StoredRecord, row: ImportRow): Change {
   // A code keeps its letter case, and a revoked pass the time of its first revocation.
   const {code, revokedAt} = storedRecord;
   const record = {...storedRecord, ...row, ...(code && {code}), ...(revokedAt && {revokedAt})};
-  return {action: isEqual(record, storedRecord) ? 'none' : 'update', record};
+  return {action: isEqual(record, storedRecord) ? 'none' : 'update', storedRecord, record};
 }
 
 /** Returns one change per row. */

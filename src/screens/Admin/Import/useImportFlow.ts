@@ -21,6 +21,7 @@ const CHOICE_ERROR_CODES: ImportErrorCode[] = [
   'ambiguousDate',
   'missingColumn',
   'reusedColumn',
+  'unlistedZone',
 ];
 
 /** After one of these failures, the server may have written some of the rows. */
@@ -45,7 +46,9 @@ export interface ImportFlow {
   pickFile(): void;
   /** Reads the file again with another sheet or header row, which resets the other choices. */
   changeLayout(options: Pick<ImportOptions, 'sheet' | 'headerRowNumber'>): void;
-  changeOptions(options: Pick<ImportOptions, 'columnMapping' | 'dateOrder'>): void;
+  changeOptions(
+    options: Pick<ImportOptions, 'columnMapping' | 'dateOrder' | 'unlistedZoneAction'>,
+  ): void;
   showColumns(): void;
   showPreview(): void;
   importRows(): void;

@@ -1,4 +1,9 @@
-import {DATE_ORDERS, IMPORT_FIELDS, type ImportResource} from '@curbmark/domain/imports';
+import {
+  DATE_ORDERS,
+  IMPORT_FIELDS,
+  UNLISTED_ZONE_ACTIONS,
+  type ImportResource,
+} from '@curbmark/domain/imports';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../../../../components/Banner';
@@ -18,6 +23,7 @@ export function ColumnsStep({resource, state: {options, report}, flow}: Props): 
   const {layout, errors} = report;
   const hasColumns = layout.columns.length > 0;
   const dateError = errors.find(({code}) => code === 'ambiguousDate');
+  const zoneError = errors.find(({code}) => code === 'unlistedZone');
   const headerRowOptions = [
     ...layout.leadingRows.map(row => ({
       value: String(row.rowNumber),
@@ -56,6 +62,20 @@ export function ColumnsStep({resource, state: {options, report}, flow}: Props): 
           value={options.dateOrder}
           onChange={dateOrder => flow.changeOptions({dateOrder})}
           error={dateError && !options.dateOrder ? describeImportError(t, dateError) : undefined}
+        />
+      )}
+      {(zoneError ?? options.unlistedZoneAction) && (
+        <PickerField
+          label={t('imports.unlistedZoneAction')}
+          options={UNLISTED_ZONE_ACTIONS.map(value => ({
+            value,
+            label: t(`imports.unlistedZoneActions.${value}`),
+          }))}
+          value={options.unlistedZoneAction}
+          onChange={unlistedZoneAction => flow.changeOptions({unlistedZoneAction})}
+          error={
+            zoneError && !options.unlistedZoneAction ? describeImportError(t, zoneError) : undefined
+          }
         />
       )}
       {hasColumns &&
